@@ -1,0 +1,31 @@
+import {sql} from 'drizzle-orm';
+
+export const given = sql.placeholder;
+
+let statementCount = 0;
+
+// Builds a query once for each shape (the filters and order that it uses).
+// `replan` leaves it unnamed, so PostgreSQL plans for each call's own values.
+export function prepared(build, {replan = false} = {}) {
+  const byHandle = new WeakMap();
+  return (db, values, shape) => {
+    if (!byHandle.has(db)) {
+      byHandle.set(db, new Map());
+    }
+    const byShape = byHandle.get(db);
+    const key = JSON.stringify(shape);
+    if (!byShape.has(key)) {
+      const name = replan ? '' : `gyeol_${++statementCount}`;
+      byShape.set(key, build(db, shape).prepare(name));
+    }
+    return byShape.get(key).execute(values);
+  };
+}
+
+// Asks several questions, each a subquery, in one trip to the database.
+export function preparedRow(questions) {
+  const read = prepared(db =>
+    db.select(questions).from(sql`(select) as one_row`),
+  );
+  return async (db, values) => (await read(db, values))[0];
+}

@@ -1,0 +1,63 @@
+import {STATUS_CODES} from 'node:http';
+
+// `code` is stable, and the app translates it.
+export class Problem extends Error {
+  constructor(status, code, details) {
+    super(code);
+    Object.assign(this, {status, code, details});
+  }
+}
+
+export const unauthorised = code => new Problem(401, code);
+export const forbidden = (code, details) => new Problem(403, code, details);
+export const notFound = (code = 'not_found') => new Problem(404, code);
+export const conflict = (code, details) => new Problem(409, code, details);
+
+export const invalidFields = errors =>
+  new Problem(400, 'invalid_input', {
+    detail: errors.map(({field, code}) => `${field}: ${code}`).join(', '),
+    errors,
+  });
+
+export const invalid = (field, code = 'invalid', limits) =>
+  invalidFields([{field, code, ...limits}]);
+
+// The only row of a result, or a 404.
+export function found([row]) {
+  if (!row) {
+    throw notFound();
+  }
+  return row;
+}
+
+function asProblem(error) {
+  if (error instanceof Problem) {
+    return error;
+  }
+  // Express and its body parser mark the errors that the caller caused.
+  if (error.status >= 400 && error.status < 500) {
+    return new Problem(
+      error.status,
+      error.status === 413 ? 'too_large' : 'bad_request',
+    );
+  }
+  return new Problem(500, 'server_error');
+}
+
+export const answerWithProblem = log => (error, req, res, next) => {
+  if (res.headersSent) {
+    return next(error);
+  }
+  const {status, code, details} = asProblem(error);
+  if (status === 500) {
+    log.error({err: error, requestId: req.id}, 'request failed');
+  }
+  if (details?.retryAfter) {
+    res.set('Retry-After', String(details.retryAfter));
+  }
+  res
+    .status(status)
+    .set('Cache-Control', 'no-store')
+    .type('application/problem+json')
+    .json({title: STATUS_CODES[status], status, code, ...details});
+};

@@ -1,0 +1,19 @@
+import {sql} from 'drizzle-orm';
+import {Logger} from 'graphile-worker';
+
+export const queueOptions = ({db, log}) => ({
+  pgPool: db.$client,
+  noHandleSignals: true,
+  logger: new Logger(() => (level, message) => {
+    if (level === 'error' || level === 'warning') {
+      log.warn(message);
+    }
+  }),
+});
+
+export const addJobCall = (task, payload) =>
+  sql`graphile_worker.add_job(${task}, ${payload}::json)`;
+
+// The job commits or rolls back with the transaction that queues it.
+export const queueJob = (tx, task, payload) =>
+  tx.execute(sql`select from ${addJobCall(task, JSON.stringify(payload))}`);

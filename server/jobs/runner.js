@@ -1,0 +1,63 @@
+import {sql} from 'drizzle-orm';
+import {run, runOnce} from 'graphile-worker';
+import {describeError} from '../log.js';
+import {queueOptions} from './queue.js';
+
+// A killed process leaves its jobs locked, by default for four hours. Locks
+// carry the database's time, and no task of ours runs for five minutes.
+const releaseAbandonedJobs = ({db}) =>
+  db.execute(sql`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs where locked_at < now() - interval '5 minutes'`);
+
+export function createJobs(ctx, {tasks, slowTasks, sweeps}) {
+  // The queue stores and logs what a task throws, so query values are left out.
+  const bind = list =>
+    Object.fromEntries(
+      Object.entries(list).map(([name, task]) => [
+        name,
+        payload =>
+          task(ctx, payload).catch(error => {
+            throw Object.assign(new Error(), describeError(error));
+          }),
+      ]),
+    );
+
+  async function sweep() {
+    for (const step of [...sweeps, releaseAbandonedJobs]) {
+      try {
+        await step(ctx);
+      } catch (err) {
+        ctx.log.error({err, sweep: step.name}, 'sweep failed');
+      }
+    }
+  }
+
+  const options = {...queueOptions(ctx), concurrency: 4, crontab: '# none'};
+  let runners = [];
+
+  return {
+    sweep,
+
+    // Tasks that wait on another server get their own lane, and hold up no other.
+    async start() {
+      runners = await Promise.all([
+        run({
+          ...options,
+          taskList: bind({...tasks, sweep}),
+          crontab: '* * * * * sweep ?max=1',
+        }),
+        run({...options, taskList: bind(slowTasks)}),
+      ]);
+    },
+
+    drain: () =>
+      runOnce({
+        ...options,
+        concurrency: 1,
+        taskList: bind({...tasks, ...slowTasks}),
+      }),
+
+    stop: () => Promise.all(runners.splice(0).map(runner => runner.stop())),
+  };
+}
