@@ -1,0 +1,62 @@
+import {isLive, minutesOf} from '@gyeol/domain/booking';
+import {slotAt} from '@gyeol/domain/free-time';
+import {inTransaction} from '../../db/connect.js';
+import {conflict} from '../../http/problems.js';
+import {lockActiveAccount} from '../accounts/account.js';
+import {readDiaries} from '../schedule/diary.js';
+import {presentFreeTimes} from '../schedule/free-times.js';
+import {freeRun} from '../schedule/slots.js';
+import {
+  checkMayRequest,
+  diaryWithout,
+  holdTime,
+  readFacts,
+} from './hold-time.js';
+import {findBooking, readOwnBooking, sideOf} from './read-bookings.js';
+import {checkStep, lockBooking, takeStep} from './take-step.js';
+
+export async function listTimesToMoveTo(ctx, customer, bookingId, days) {
+  const booking = await readOwnBooking(ctx, customer, bookingId);
+  if (!isLive(booking)) {
+    throw conflict('wrong_status');
+  }
+  const diaries = await readDiaries(ctx.db, [booking.designerId], days);
+  const diary = diaryWithout(diaries.get(booking.designerId), booking);
+  return presentFreeTimes(diary, {
+    ...days,
+    minutes: minutesOf(booking.services),
+    now: ctx.clock.now(),
+  });
+}
+
+export async function moveBooking({db, clock}, customer, bookingId, startsAt) {
+  await inTransaction(db, async tx => {
+    await lockActiveAccount(tx, customer.id);
+    const booking = await lockBooking(tx, bookingId);
+    const step = {action: 'move', by: sideOf(customer, booking)};
+    const now = clock.now();
+    checkStep(booking, step, now);
+    // A retried move finds the booking already there, and must not unconfirm it.
+    if (slotAt(startsAt) === slotAt(booking.startsAt)) {
+      return;
+    }
+
+    const {customerId, designerId} = booking;
+    const facts = await readFacts(tx, {customerId, designerId, startsAt});
+    checkMayRequest({
+      ...facts,
+      pendingCount: facts.pendingCount - Number(booking.status === 'pending'),
+    });
+    // Freed first, or a move by half an hour would collide with itself.
+    await freeRun(tx, booking);
+    const visit = {designerId, startsAt, minutes: minutesOf(booking.services)};
+    const newTime = await holdTime(
+      tx,
+      now,
+      diaryWithout(facts.diary, booking),
+      visit,
+    );
+    await takeStep(tx, now, booking, {...step, newTime});
+  });
+  return findBooking(db, bookingId);
+}

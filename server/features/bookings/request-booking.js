@@ -1,0 +1,83 @@
+import {hash} from 'node:crypto';
+import {minutesOf, totalOf} from '@gyeol/domain/booking';
+import {given, prepared} from '../../db/prepared.js';
+import {bookings} from '../../db/schema/bookings.js';
+import {explainViolations} from '../../db/violations.js';
+import {Problem, conflict} from '../../http/problems.js';
+import {lockActiveAccount} from '../accounts/account.js';
+import {lockDesigner} from '../designers/lock-designer.js';
+import {pickServices} from '../schedule/free-times.js';
+import {tell} from './booking-notices.js';
+import {
+  OVERLAP_REFUSALS,
+  checkMayRequest,
+  holdTime,
+  readFacts,
+} from './hold-time.js';
+
+const insert = prepared((tx, names) =>
+  tx
+    .insert(bookings)
+    .values(Object.fromEntries(names.map(name => [name, given(name)])))
+    .returning({id: bookings.id}),
+);
+
+// Gives the booking's id. `settleTerms(services)` lets the caller add a look or
+// an agreed price; it is not asked again when the request is a retry.
+export async function requestBooking(tx, now, request, settleTerms) {
+  const {serviceIds, expectedTotal, ...asked} = request;
+  const {customerId, designerId, startsAt} = request;
+  await lockActiveAccount(tx, customerId);
+  const {salonName} = await lockDesigner(tx, designerId);
+  const facts = await readFacts(tx, request);
+
+  const requestHash = hash(
+    'sha256',
+    JSON.stringify([designerId, serviceIds, startsAt]),
+    'base64url',
+  );
+  if (facts.firstTry) {
+    if (facts.firstTry.requestHash !== requestHash) {
+      throw new Problem(422, 'idempotency_key_reused');
+    }
+    return facts.firstTry.id;
+  }
+
+  checkMayRequest(facts);
+  const {services, lookTitle} = await settleTerms(
+    pickServices(facts.menu, serviceIds),
+  );
+  const total = totalOf(services);
+  if (expectedTotal !== undefined && expectedTotal !== total) {
+    throw conflict('price_changed', {total, services});
+  }
+
+  const booking = {
+    ...asked,
+    ...(await holdTime(tx, now, facts.diary, {
+      designerId,
+      startsAt,
+      minutes: minutesOf(services),
+    })),
+    recordsShared: asked.profileShared && asked.recordsShared,
+    serviceId: serviceIds[0],
+    services,
+    total,
+    salonName,
+    lookTitle,
+    requestHash,
+    status: 'pending',
+    steps: [{action: 'request', by: 'customer', at: now, startsAt}],
+    createdAt: now,
+  };
+  const [{id}] = await explainViolations(
+    insert(tx, booking, Object.keys(booking)),
+    OVERLAP_REFUSALS,
+  );
+  await tell(tx, now, {
+    side: 'designer',
+    kind: 'booking_requested',
+    booking: {...booking, id},
+  });
+  return id;
+}

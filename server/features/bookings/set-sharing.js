@@ -1,0 +1,18 @@
+import {and, eq} from 'drizzle-orm';
+import {bookings} from '../../db/schema/bookings.js';
+import {readOwnBooking} from './read-bookings.js';
+
+export async function setSharing(
+  ctx,
+  customer,
+  bookingId,
+  {profileShared, recordsShared},
+) {
+  await ctx.db
+    .update(bookings)
+    .set({profileShared, recordsShared: profileShared && recordsShared})
+    .where(
+      and(eq(bookings.id, bookingId), eq(bookings.customerId, customer.id)),
+    );
+  return readOwnBooking(ctx, customer, bookingId);
+}

@@ -1,0 +1,100 @@
+import {kmBetween} from '@gyeol/domain/distance';
+import {firstFreeTime} from '@gyeol/domain/free-time';
+import {SERVICE_TYPES} from '@gyeol/domain/hair';
+import {publicPhotoUrl} from '@gyeol/domain/photos';
+import {WORKS_ON_A_CARD} from '@gyeol/domain/search';
+import {sql} from 'drizzle-orm';
+import {given, prepared} from '../../db/prepared.js';
+import {portfolioItems} from '../../db/schema/portfolio.js';
+import {isShown} from '../../db/visibility.js';
+import {diaryOf, diaryValues} from '../schedule/diary.js';
+import {findNextFreeTimes, nearDays} from '../schedule/free-times.js';
+import {readCriteria} from './criteria.js';
+
+const matchingFirst = ({hasWords, hasType}) =>
+  sql.join(
+    [
+      hasWords &&
+        sql`keywords @@ ${given('allWords')}::tsquery desc, keywords @@ ${given('anyWord')}::tsquery desc`,
+      hasType && sql`type = ${given('type')} desc`,
+      sql`position`,
+    ].filter(Boolean),
+    sql`, `,
+  );
+
+const read = prepared((db, shape) =>
+  db
+    .select({
+      id: sql`wanted.id`,
+      card: sql`(select card from listings where id = wanted.id)`,
+      diary: diaryOf(sql`wanted.id`),
+      works: sql`to_json(array(
+        select array[id::text, title, photo_ids[1]::text] from portfolio_items
+        where designer_id = wanted.id and ${isShown(portfolioItems.moderation)}
+        order by ${matchingFirst(shape)} limit ${sql.raw(String(WORKS_ON_A_CARD))}))`,
+    })
+    .from(
+      sql`unnest(${given('designerIds')}::uuid[]) with ordinality as wanted (id, place)`,
+    )
+    .orderBy(sql`place`),
+);
+
+function presentCard({id, card, works}, offer, nextFreeAt, origin) {
+  return {
+    id,
+    displayName: card.displayName,
+    photoUrl: publicPhotoUrl(card.photoId),
+    salonName: card.salonName,
+    regionCode: card.regionCode,
+    ratingAvg: card.ratingAvg,
+    reviewCount: card.reviewCount,
+    distanceKm: origin ? Math.round(kmBetween(origin, card) * 10) / 10 : null,
+    priceFrom: offer.price,
+    serviceId: offer.id,
+    nextFreeAt,
+    prices: Object.fromEntries(
+      SERVICE_TYPES.map(type => [type, card.offers[type]?.price ?? null]),
+    ),
+    works: works.map(([workId, title, photoId]) => ({
+      id: workId,
+      title,
+      imageUrl: publicPhotoUrl(photoId),
+    })),
+  };
+}
+
+// Cards in the order given. A designer who is not listed has none.
+export async function readCards(
+  {db, clock},
+  designerIds,
+  criteria = readCriteria({}),
+) {
+  if (designerIds.length === 0) {
+    return [];
+  }
+  const {type, date, origin, shape, values} = criteria;
+  const now = clock.now();
+  const days = date ? {from: date, to: date} : nearDays(now);
+  const rows = (
+    await read(
+      db,
+      {...values, designerIds, ...diaryValues(days)},
+      {hasWords: shape.hasWords, hasType: Boolean(type)},
+    )
+  ).filter(({card}) => card);
+
+  const offers = rows.map(({card}) => card.offers[type] ?? card.offers.any);
+  const wanted = rows.map(({id, diary}, index) => ({
+    id,
+    diary,
+    minutes: offers[index].durationMin,
+  }));
+  const times = date
+    ? wanted.map(({diary, minutes}) =>
+        firstFreeTime(diary, {...days, minutes, now}),
+      )
+    : await findNextFreeTimes(db, wanted, now);
+  return rows.map((row, index) =>
+    presentCard(row, offers[index], times[index], origin),
+  );
+}

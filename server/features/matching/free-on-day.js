@@ -1,0 +1,67 @@
+import {
+  LEAD_TIME,
+  freeStartsOn,
+  lastBookableDay,
+} from '@gyeol/domain/free-time';
+import {after, dayOf} from '@gyeol/domain/korean-time';
+import {sql} from 'drizzle-orm';
+import {given, prepared} from '../../db/prepared.js';
+import {diaryOf, diaryValues} from '../schedule/diary.js';
+import {shortlist} from './shortlist.js';
+
+// On a day when nobody is free, the scan stops here and hands back a cursor.
+const MOST_CHECKED = 300;
+
+const readDays = prepared(db =>
+  db
+    .select({
+      id: sql`wanted.id`,
+      diary: diaryOf(sql`wanted.id`),
+      minutes: sql`(select (card -> 'offers' -> ${given('priceKind')}::text ->> 'durationMin')::int from listings where id = wanted.id)`,
+    })
+    .from(sql`unnest(${given('designerIds')}::uuid[]) as wanted (id)`),
+);
+
+async function keepFree(db, keys, {date, shape}, now) {
+  const designerIds = keys.map(([, id]) => id);
+  const days = await readDays(db, {
+    designerIds,
+    priceKind: shape.priceKind,
+    ...diaryValues({from: date, to: date}),
+  });
+  const freeIds = new Set(
+    days
+      .filter(
+        ({diary, minutes}) =>
+          freeStartsOn(diary, date, minutes, now).length > 0,
+      )
+      .map(({id}) => id),
+  );
+  return keys.filter(([, id]) => freeIds.has(id));
+}
+
+// Walks the shortlist in growing batches, until more than a page is free that
+// day. `resumeAt` is where it stopped, or null if it reached the end.
+export async function scanForDay({db, clock}, criteria, {cursor, limit}) {
+  const now = clock.now();
+  const free = [];
+  if (
+    criteria.date < dayOf(after(now, LEAD_TIME)) ||
+    criteria.date > lastBookableDay(now)
+  ) {
+    return {free, resumeAt: null};
+  }
+  let resumeAt = cursor;
+  let checked = 0;
+  do {
+    const size = Math.min(2 * limit + 3 * checked, MOST_CHECKED - checked);
+    const {keys} = await shortlist(db, criteria, {
+      cursor: resumeAt,
+      size: size + 1,
+    });
+    free.push(...(await keepFree(db, keys.slice(0, size), criteria, now)));
+    resumeAt = keys.length > size ? keys[size - 1] : null;
+    checked += size;
+  } while (resumeAt && free.length <= limit && checked < MOST_CHECKED);
+  return {free, resumeAt};
+}
