@@ -1,0 +1,4 @@
+import {maySeeRecordPhoto} from './brief.js';
+import {routes} from './routes.js';
+
+export const briefs = {routes, photoRules: {record: maySeeRecordPhoto}};

@@ -1,0 +1,30 @@
+import {MINUTE, before} from '@gyeol/domain/korean-time';
+import {desc, eq, sql} from 'drizzle-orm';
+import {profileViews} from '../../db/schema/hair-profiles.js';
+import {readOwnBooking} from '../bookings/read-bookings.js';
+
+// A screen that refreshes is still one look.
+const ONE_LOOK = 10 * MINUTE;
+
+export const logViews = (db, now, bookingIds) =>
+  db.insert(profileViews).select(sql`
+    select gen_random_uuid(), viewed.id, ${now}::timestamptz
+    from unnest(${sql.param(bookingIds)}::uuid[]) as viewed (id)
+    where not exists (
+      select from profile_views where booking_id = viewed.id and viewed_at > ${before(now, ONE_LOOK)})`);
+
+export async function listViews(ctx, customer, bookingId) {
+  const {designer} = await readOwnBooking(ctx, customer, bookingId);
+  const views = await ctx.db
+    .select()
+    .from(profileViews)
+    .where(eq(profileViews.bookingId, bookingId))
+    .orderBy(desc(profileViews.viewedAt));
+  return {
+    items: views.map(view => ({
+      ...view,
+      designerName: designer?.displayName ?? null,
+    })),
+    nextCursor: null,
+  };
+}
