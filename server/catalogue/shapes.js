@@ -1,0 +1,111 @@
+// Each shape's words, and the hair that it works well on (model-labelled).
+export const SHAPES = {
+  'tassel-cut': {
+    genderFit: 'female',
+    tags: 'length:short thickness:fine curl:straight volume:normal',
+    en: 'One clean line at the jaw, with ends that flick out like a tassel.',
+    ko: '턱선에서 일자로 떨어지고 끝이 태슬처럼 살짝 뻗치는 단발이에요.',
+  },
+  'hush-cut': {
+    genderFit: 'female',
+    tags: 'length:medium thickness:medium curl:straight volume:high',
+    en: 'Light, broken layers that take weight out and frame the face.',
+    ko: '가볍게 낸 층이 무게를 덜고 얼굴선을 감싸 줘요.',
+  },
+  'two-block': {
+    genderFit: 'male',
+    tags: 'length:short thickness:coarse curl:straight volume:high',
+    en: 'Short sides under a longer top, so thick hair sits close to the head.',
+    ko: '옆은 짧게, 윗머리는 길게 남겨 숱 많은 머리도 차분해 보여요.',
+  },
+  'blunt-bob': {
+    genderFit: 'female',
+    tags: 'length:short thickness:fine curl:straight volume:low',
+    en: 'A bob with no layers, which makes fine ends look full.',
+    ko: '층 없이 잘라 가는 모발도 끝이 꽉 차 보이는 단발이에요.',
+  },
+  'long-layered': {
+    genderFit: 'female',
+    tags: 'length:long thickness:coarse curl:wavy volume:high',
+    en: 'Keeps the length and adds movement from the chin down.',
+    ko: '길이는 그대로 두고 턱 아래부터 움직임을 더해요.',
+  },
+  'hime-cut': {
+    genderFit: 'female',
+    tags: 'length:long thickness:coarse curl:straight volume:normal',
+    en: 'Long and straight, with a full fringe and side locks cut at the cheek.',
+    ko: '긴 생머리에 풀뱅과 볼 길이의 옆머리로 포인트를 줘요.',
+  },
+  pixie: {
+    genderFit: 'any',
+    tags: 'length:short thickness:fine curl:straight volume:normal',
+    en: 'Short and soft around the ears. It dries in minutes.',
+    ko: '귀 주변을 짧고 부드럽게 정리해 금방 말라요.',
+  },
+  'dandy-cut': {
+    genderFit: 'male',
+    tags: 'length:short thickness:medium curl:straight volume:normal',
+    en: 'A neat, rounded shape with the fringe resting on the brow.',
+    ko: '앞머리가 눈썹에 닿는 단정하고 둥근 실루엣이에요.',
+  },
+  'crop-cut': {
+    genderFit: 'male',
+    tags: 'length:short thickness:coarse curl:straight volume:normal',
+    en: 'A short fringe and close sides that need almost no styling.',
+    ko: '짧은 앞머리와 깔끔한 옆선으로 손질이 거의 필요 없어요.',
+  },
+  pomade: {
+    genderFit: 'male',
+    tags: 'length:short thickness:medium curl:wavy volume:high',
+    en: 'Swept back from the forehead and set with a light shine.',
+    ko: '이마를 드러내 뒤로 넘기고 은은한 윤기로 마무리해요.',
+  },
+  'goddess-wave': {
+    genderFit: 'female',
+    tags: 'length:long thickness:medium curl:straight volume:low',
+    en: 'Wide, loose waves that start below the cheekbone.',
+    ko: '광대 아래에서 시작하는 굵고 느슨한 웨이브예요.',
+  },
+  'wavy-bob': {
+    genderFit: 'female',
+    tags: 'length:short thickness:fine curl:wavy volume:low',
+    en: 'Soft ripples through a bob, for body without length.',
+    ko: '단발에 잔잔한 물결을 넣어 짧아도 풍성해 보여요.',
+  },
+  'shadow-perm': {
+    genderFit: 'male',
+    tags: 'length:short thickness:fine curl:straight volume:low',
+    en: 'Overlapping curls that give flat hair depth and lift.',
+    ko: '겹치는 컬이 가라앉는 머리에 입체감과 볼륨을 줘요.',
+  },
+  'c-curl-lob': {
+    genderFit: 'female',
+    tags: 'length:medium thickness:fine curl:straight volume:low',
+    en: 'Shoulder length, with ends that turn in by themselves.',
+    ko: '어깨 길이에서 끝이 자연스럽게 안으로 말려요.',
+  },
+  'hippie-perm': {
+    genderFit: 'female',
+    tags: 'length:long thickness:medium curl:curly volume:low',
+    en: 'Tight curls from root to tip. Scrunch it and let it dry.',
+    ko: '뿌리부터 끝까지 촘촘한 컬이라 쥐어 말리기만 하면 돼요.',
+  },
+  'curly-short': {
+    genderFit: 'any',
+    tags: 'length:short thickness:coarse curl:coily volume:high',
+    en: 'Short, springy coils in a rounded outline.',
+    ko: '짧고 탄력 있는 컬을 둥근 실루엣으로 다듬었어요.',
+  },
+  'centre-part-perm': {
+    genderFit: 'male',
+    tags: 'length:short thickness:medium curl:wavy volume:normal',
+    en: 'A parted fringe that curves away from the eyes and stays there.',
+    ko: '가르마를 탄 앞머리가 눈가에서 자연스럽게 넘어가요.',
+  },
+  'long-straight': {
+    genderFit: 'female',
+    tags: 'length:long thickness:medium curl:straight volume:normal',
+    en: 'One length, smooth from root to end.',
+    ko: '뿌리부터 끝까지 매끈하게 떨어지는 긴 생머리예요.',
+  },
+};
