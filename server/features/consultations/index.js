@@ -1,0 +1,14 @@
+import {photoRules} from './photo-rules.js';
+import {failStalledPreviews, generatePreview} from './preview.js';
+import {routes} from './routes.js';
+import {IN_THE_THREAD, enterAs} from './standing.js';
+
+export const consultations = {
+  routes,
+  photoRules,
+  rooms: {
+    consultation: ({db}, user, id) => enterAs(IN_THE_THREAD, db, user, id),
+  },
+  slowTasks: {generatePreview},
+  sweeps: [failStalledPreviews],
+};

@@ -1,0 +1,31 @@
+import {and, eq} from 'drizzle-orm';
+import {answers} from '../../db/schema/consultations.js';
+import {isOpenReport, reports} from '../../db/schema/moderation.js';
+import {findStanding, seesOwnPhotos, seesReference} from './standing.js';
+
+const isReportedTo = async (db, user, targetId) =>
+  user.role === 'admin' &&
+  (await db.$count(
+    reports,
+    and(eq(reports.targetId, targetId), isOpenReport),
+  )) > 0;
+
+// Besides the customer, who owns all three kinds.
+export const photoRules = {
+  consultation: async ({db}, user, {subjectId}) =>
+    seesOwnPhotos(await findStanding(db, user, subjectId)) ||
+    isReportedTo(db, user, subjectId),
+
+  reference: async ({db}, user, {subjectId}) =>
+    seesReference(await findStanding(db, user, subjectId)),
+
+  async preview({db}, user, {subjectId}) {
+    const [own] = await db
+      .select()
+      .from(answers)
+      .where(and(eq(answers.id, subjectId), eq(answers.designerId, user.id)));
+    return own
+      ? seesReference(await findStanding(db, user, own.consultationId))
+      : isReportedTo(db, user, subjectId);
+  },
+};
