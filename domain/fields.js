@@ -12,7 +12,15 @@ const UNSTORABLE = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f\ud800-\udfff]/u;
 // The longest emoji takes 15 code units; more than that is stacked marks.
 const MOST_UNITS_A_CHARACTER = 16;
 
-const tidy = text => text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+// Such as the Hangul filler, which people paste to get a blank name.
+const NOTHING_VISIBLE = /^[\s\p{Default_Ignorable_Code_Point}]+$/u;
+
+const tidy = text =>
+  text
+    .normalize('NFC')
+    .replace(NOTHING_VISIBLE, '')
+    .replace(/\r\n?/g, '\n')
+    .trim();
 const compact = typed => String(typed).normalize('NFKC').replace(/\s/g, '');
 
 export const countCharacters = text => countGraphemes(tidy(text));
@@ -65,8 +73,28 @@ export function numberField({min, max, unit, decimals = 0, optional = false}) {
 }
 
 // Korean keyboards type the won sign as a backslash.
-export const wonField = limits =>
-  numberField({...limits, unit: /^(₩|\\|krw)|(원|won|krw)$/gi});
+const WON = /^(₩|\\|krw)|(원|won|krw)$/gi;
+
+// Prices are spoken in 만 (10,000) and 천 (1,000): 3.5만, 3만 5천, 3만 5,000.
+function inFigures(typed) {
+  const text = compact(typed).replace(WON, '');
+  if (/^\d+\.\d{1,4}만$/.test(text)) {
+    return Math.round(parseFloat(text) * 10_000);
+  }
+  const [spoken, man, cheon, rest = '0'] =
+    /^(\d*만)?(?:(\d?천)|(\d,?\d{3}))?$/.exec(text) ?? [];
+  const countOf = part => (part ? Number(part.slice(0, -1) || 1) : 0);
+  return spoken
+    ? countOf(man) * 10_000 +
+        countOf(cheon) * 1000 +
+        Number(rest.replace(',', ''))
+    : text;
+}
+
+export function wonField(limits) {
+  const rule = numberField(limits);
+  return {...rule, read: typed => rule.read(inFigures(typed))};
+}
 
 export const patternField = (type, clean, isValid) => ({
   type,

@@ -30,8 +30,9 @@ export const endOfVisit = (startsAt, minutes) =>
 
 export const lastBookableDay = now => dayOf(toMillis(now) + HORIZON);
 
-const weekdayAt = midnight =>
-  ((midnight * SLOT + KOREA_OFFSET) / DAY + THURSDAY) % 7;
+// Before 1970 the remainder is negative, and counts back from the week's end.
+const hoursOn = (week, midnight) =>
+  week.at(((midnight * SLOT + KOREA_OFFSET) / DAY + THURSDAY) % 7);
 
 function startsAfterMidnight({week, busy}, midnight, minutes, now) {
   const length = slotsFor(minutes);
@@ -41,7 +42,7 @@ function startsAfterMidnight({week, busy}, midnight, minutes, now) {
     ([first, end]) => end > midnight && first < midnight + SLOTS_A_DAY,
   );
   const starts = [];
-  for (const [opens, closes] of week[weekdayAt(midnight)]) {
+  for (const [opens, closes] of hoursOn(week, midnight)) {
     const last = Math.min(latest, midnight + closes / SLOT_MINUTES - length);
     for (
       let start = Math.max(earliest, midnight + opens / SLOT_MINUTES);

@@ -15,11 +15,15 @@ const KNOWN_WORD = new RegExp(
 
 const isKorean = word => /^[가-힣]/.test(word);
 
+// Between syllables, a Korean keyboard shows a lone letter: 염, 염ㅅ, 염색.
+const LONE_LETTERS = /[\u1100-\u11ff]/g;
+
 const typedWords = text =>
   text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'’]/g, '')
     .normalize('NFC')
+    .replace(LONE_LETTERS, '')
     .toLowerCase()
     .replace(/[가-힣]+/g, ' $& ')
     .match(/[\p{L}\p{N}]+/gu) ?? [];
@@ -69,15 +73,17 @@ export const phrasesOfWork = ({title, type, styleTags}) => [
   ),
 ];
 
-const STYLE_PHRASES = Object.values(STYLE_NAMES)
-  .flatMap(Object.values)
-  .map(standardWords);
+const STYLE_PHRASES = Object.values(STYLE_NAMES).flatMap(({en, ko}) =>
+  [en, ko].map(name => [
+    standardWords(name).join(' '),
+    standardWords(ko).join(''),
+  ]),
+);
 
 // A style's name stays one word: "ash brown" is not ash grey plus choco brown.
 export function queryWords(query) {
   const spaced = STYLE_PHRASES.reduce(
-    (text, words) =>
-      text.replace(` ${words.join(' ')} `, ` ${words.join('')} `),
+    (text, [phrase, word]) => text.replace(` ${phrase} `, ` ${word} `),
     ` ${standardWords(query).join(' ')} `,
   );
   return [...new Set(spaced.split(' ').filter(Boolean).map(clip))].slice(
