@@ -8,7 +8,7 @@ import {
   isValidDayOfHours,
 } from '@gyeol/domain/schedule';
 import {z} from 'zod';
-import {serviceIds} from '../features/schedule/inputs.js';
+import {hasNoIssues, serviceIds} from '../features/schedule/inputs.js';
 import {field, fields, id, instant} from '../http/inputs.js';
 import {route} from '../http/route.js';
 import {bookVisit} from './book-visit.js';
@@ -36,7 +36,7 @@ const block = z
   .refine(
     ({startsAt, endsAt}) =>
       endsAt > startsAt && endsAt - startsAt <= LONGEST_BLOCK_DAYS * DAY,
-    {path: ['endsAt']},
+    {when: hasNoIssues, path: ['endsAt']},
   );
 
 export const bookingRoutes = [

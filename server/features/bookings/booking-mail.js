@@ -33,6 +33,7 @@ export const noticeMail = {
   booking_requested: unlessOvertaken(),
   booking_moved: unlessOvertaken(),
   booking_confirmed: unlessOvertaken(calendarFile),
+  booking_no_show: unlessOvertaken(),
   booking_reminder: unlessOvertaken(),
   booking_unfinished: unlessOvertaken(),
 };

@@ -3,9 +3,10 @@
 import {MOST_PENDING_REQUESTS, deadlineFor} from '@gyeol/domain/booking';
 import {canStartAt, endOfVisit, slotAt} from '@gyeol/domain/free-time';
 import {dayOf} from '@gyeol/domain/korean-time';
+import {overlap} from '@gyeol/domain/schedule';
 import {sql} from 'drizzle-orm';
 import {given, preparedRow} from '../../db/prepared.js';
-import {isPendingBooking} from '../../db/schema/bookings.js';
+import {isLiveBooking, isPendingBooking} from '../../db/schema/bookings.js';
 import {conflict, forbidden, notFound} from '../../http/problems.js';
 import {isBlockedBetween} from '../accounts/blocks.js';
 import {diaryValues} from '../schedule/diary.js';
@@ -22,6 +23,10 @@ const read = preparedRow({
   isBlocked: isBlockedBetween(given('customerId'), given('designerId')),
   pendingCount: sql`(
     select count(*)::int from bookings where customer_id = ${given('customerId')} and ${isPendingBooking})`,
+  otherVisits: sql`(
+    select coalesce(json_agg(json_build_object('startsAt', starts_at, 'endsAt', ends_at)), '[]') from bookings
+    where customer_id = ${given('customerId')} and ${isLiveBooking} and id is distinct from ${given('movingId')}
+      and starts_at >= ${given('diaryFrom')} and starts_at < ${given('diaryTo')})`,
   firstTry: sql`(
     select json_build_object('id', id, 'requestHash', request_hash) from bookings
     where customer_id = ${given('customerId')} and idempotency_key = ${given('idempotencyKey')})`,
@@ -29,13 +34,14 @@ const read = preparedRow({
 
 export function readFacts(
   tx,
-  {customerId, designerId, startsAt, idempotencyKey = null},
+  {customerId, designerId, startsAt, idempotencyKey = null, movingId = null},
 ) {
   const day = dayOf(startsAt);
   return read(tx, {
     customerId,
     designerId,
     idempotencyKey,
+    movingId,
     ...diaryValues({from: day, to: day}),
   });
 }
@@ -63,7 +69,7 @@ export function diaryWithout({week, busy}, {startsAt, endsAt}) {
 export async function holdTime(
   tx,
   now,
-  diary,
+  {diary, otherVisits},
   {designerId, startsAt, minutes},
 ) {
   if (!canStartAt({...diary, busy: []}, startsAt, minutes, now)) {
@@ -75,6 +81,10 @@ export async function holdTime(
     throw conflict('slot_taken');
   }
   const endsAt = endOfVisit(startsAt, minutes);
+  // Left to the constraint, this could deadlock with the other visit's confirmation.
+  if (otherVisits.some(visit => overlap(visit, {startsAt, endsAt}))) {
+    throw conflict('visits_overlap');
+  }
   const slotId = await claimRun(tx, {designerId, startsAt, endsAt});
   return {slotId, startsAt, endsAt, respondBy: deadlineFor(startsAt, now)};
 }

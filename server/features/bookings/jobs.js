@@ -1,5 +1,5 @@
 import {mayDo} from '@gyeol/domain/booking';
-import {and, lte} from 'drizzle-orm';
+import {and, inArray, lte} from 'drizzle-orm';
 import {inTransaction} from '../../db/connect.js';
 import {bookings, isPendingBooking} from '../../db/schema/bookings.js';
 import {tell} from './booking-notices.js';
@@ -21,11 +21,21 @@ export async function lapseRequests({db, clock}) {
   }
 }
 
+// Waiting for a booking in mid-change could deadlock with a day being cancelled.
 const takeDue = (tx, timer, now) =>
   tx
     .update(bookings)
     .set({[timer]: null})
-    .where(lte(bookings[timer], now))
+    .where(
+      inArray(
+        bookings.id,
+        tx
+          .select({id: bookings.id})
+          .from(bookings)
+          .where(lte(bookings[timer], now))
+          .for('no key update', {skipLocked: true}),
+      ),
+    )
     .returning();
 
 export const sendReminders = ({db, clock}) =>

@@ -1,8 +1,9 @@
-import {isLive, minutesOf} from '@gyeol/domain/booking';
+import {minutesOf} from '@gyeol/domain/booking';
 import {slotAt} from '@gyeol/domain/free-time';
 import {inTransaction} from '../../db/connect.js';
-import {conflict} from '../../http/problems.js';
+import {notFound} from '../../http/problems.js';
 import {lockActiveAccount} from '../accounts/account.js';
+import {isFindable} from '../designers/profile-access.js';
 import {readDiaries} from '../schedule/diary.js';
 import {presentFreeTimes} from '../schedule/free-times.js';
 import {freeRun} from '../schedule/slots.js';
@@ -17,15 +18,17 @@ import {checkStep, lockBooking, takeStep} from './take-step.js';
 
 export async function listTimesToMoveTo(ctx, customer, bookingId, days) {
   const booking = await readOwnBooking(ctx, customer, bookingId);
-  if (!isLive(booking)) {
-    throw conflict('wrong_status');
+  const now = ctx.clock.now();
+  checkStep(booking, {action: 'move', by: 'customer'}, now);
+  if (!(await isFindable(ctx.db, booking.designerId))) {
+    throw notFound('designer_unavailable');
   }
   const diaries = await readDiaries(ctx.db, [booking.designerId], days);
   const diary = diaryWithout(diaries.get(booking.designerId), booking);
   return presentFreeTimes(diary, {
     ...days,
     minutes: minutesOf(booking.services),
-    now: ctx.clock.now(),
+    now,
   });
 }
 
@@ -42,7 +45,12 @@ export async function moveBooking({db, clock}, customer, bookingId, startsAt) {
     }
 
     const {customerId, designerId} = booking;
-    const facts = await readFacts(tx, {customerId, designerId, startsAt});
+    const facts = await readFacts(tx, {
+      customerId,
+      designerId,
+      startsAt,
+      movingId: bookingId,
+    });
     checkMayRequest({
       ...facts,
       pendingCount: facts.pendingCount - Number(booking.status === 'pending'),
@@ -53,7 +61,7 @@ export async function moveBooking({db, clock}, customer, bookingId, startsAt) {
     const newTime = await holdTime(
       tx,
       now,
-      diaryWithout(facts.diary, booking),
+      {...facts, diary: diaryWithout(facts.diary, booking)},
       visit,
     );
     await takeStep(tx, now, booking, {...step, newTime});

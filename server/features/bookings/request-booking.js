@@ -54,7 +54,7 @@ export async function requestBooking(tx, now, request, settleTerms) {
 
   const booking = {
     ...asked,
-    ...(await holdTime(tx, now, facts.diary, {
+    ...(await holdTime(tx, now, facts, {
       designerId,
       startsAt,
       minutes: minutesOf(services),

@@ -28,9 +28,18 @@ const readWithReader = prepared(db =>
     .where(eq(notices.id, given('noticeId'))),
 );
 
-export async function pushNotice({db, push, log}, {noticeId}) {
+// ctx.noticeMail[kind] lets a feature add attachments, or call a notice stale.
+const askFeature = async (ctx, notice) =>
+  (await ctx.noticeMail[notice.kind]?.(ctx, notice)) ?? {};
+
+const isStaleReminder = async (ctx, notice) =>
+  NOTICES[notice.kind].topic === 'reminders' &&
+  (await askFeature(ctx, notice)).isStale;
+
+export async function pushNotice(ctx, {noticeId}) {
+  const {db, push, log} = ctx;
   const [notice] = await readWithReader(db, {noticeId});
-  if (!notice) {
+  if (!notice || (await isStaleReminder(ctx, notice))) {
     return;
   }
   const {id, kind, subjectId, reader} = notice;
@@ -45,14 +54,12 @@ export async function pushNotice({db, push, log}, {noticeId}) {
   }).catch(err => log.warn({err}, 'push failed'));
 }
 
-// ctx.noticeMail[kind] lets a feature add attachments, or call the mail stale.
 export async function mailNotice(ctx, {noticeId}) {
   const [notice] = await readWithReader(ctx.db, {noticeId});
   if (!notice) {
     return;
   }
-  const {isStale, attachments} =
-    (await ctx.noticeMail[notice.kind]?.(ctx, notice)) ?? {};
+  const {isStale, attachments} = await askFeature(ctx, notice);
   if (isStale) {
     return;
   }
