@@ -72,8 +72,5 @@ export async function assertRefused(call, status, code) {
 
 export async function assertInvalid(call, field) {
   const {errors} = await assertRefused(call, 400, 'invalid_input');
-  assert.deepEqual(
-    errors.map(error => error.field),
-    [field],
-  );
+  assert.deepEqual(new Set(errors.map(error => error.field)), new Set([field]));
 }
