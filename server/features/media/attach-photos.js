@@ -19,6 +19,9 @@ async function discard(tx, condition) {
   }
 }
 
+export const photosOf = ({photoIds, beforePhotoId}) =>
+  [...photoIds, beforePhotoId].filter(Boolean);
+
 // Makes `ids` exactly the subject's photos of this purpose. Each must be the
 // uploader's own unattached upload, or be there already: so a photo serves one
 // thing, and a private one can never be moved onto something public.

@@ -3,6 +3,10 @@ import {Piscina} from 'piscina';
 import sharp from 'sharp';
 import {Problem} from '../../http/problems.js';
 
+const BEST_QUALITY = 76;
+const LEAST_QUALITY = 44;
+const QUALITY_STEP = 16;
+
 const heicDecoders = new Piscina({
   filename: new URL('decode-heic.js', import.meta.url).href,
   minThreads: 0,
@@ -48,17 +52,32 @@ async function decodePixels(bytes, isHeic) {
   }
 }
 
+// Grids load dozens at once, so a busy picture gives up quality, then size.
+const MOST_BYTES = {thumb: 20_000, grid: 40_000, full: Infinity};
+
+async function encode(image, side, mostBytes, quality = BEST_QUALITY) {
+  const encoded = await image
+    .clone()
+    .resize(within(side))
+    .webp({quality, effort: 2})
+    .toBuffer();
+  if (encoded.length <= mostBytes) {
+    return encoded;
+  }
+  return quality > LEAST_QUALITY
+    ? encode(image, side, mostBytes, quality - QUALITY_STEP)
+    : encode(image, Math.round(side * 0.85), mostBytes, quality);
+}
+
 // Every size is encoded afresh from bare pixels, so no metadata can survive.
 export async function resizePhoto(bytes, {isHeic = false} = {}) {
   const {data, info} = await decodePixels(bytes, isHeic);
   const {width, height, channels} = info;
+  const image = sharp(data, {raw: {width, height, channels}});
   const sizes = await Promise.all(
     Object.entries(PHOTO_SIZES).map(async ([size, side]) => [
       size,
-      await sharp(data, {raw: {width, height, channels}})
-        .resize(within(side))
-        .webp({quality: 76, effort: 2})
-        .toBuffer(),
+      await encode(image, side, MOST_BYTES[size]),
     ]),
   );
   return {width, height, sizes};
