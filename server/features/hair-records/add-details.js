@@ -1,12 +1,13 @@
 import {isDeepStrictEqual} from 'node:util';
 import {dueDayOf, mayAddDetails} from '@gyeol/domain/hair-records';
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {inTransaction} from '../../db/connect.js';
-import {hairRecords, publications} from '../../db/schema/hair-records.js';
+import {hairRecords} from '../../db/schema/hair-records.js';
 import {conflict, invalid} from '../../http/problems.js';
 import {noteTreatmentsOf} from '../hair-profiles/treatments.js';
-import {setPhotos} from '../media/attach-photos.js';
+import {photosOf, setPhotos} from '../media/attach-photos.js';
 import {tellCustomer} from './create-record.js';
+import {dropOutdatedPublication} from './publish.js';
 import {lockRecord, readRecord} from './read-records.js';
 
 const isFilled = ([, value]) => value !== null && value !== '';
@@ -24,8 +25,6 @@ function filledFormulas(formulas, serviceTypes) {
   }
   return filled;
 }
-
-const photosOf = ({photoIds, beforePhotoId}) => [...photoIds, beforePhotoId];
 
 export async function addDetails(ctx, designer, recordId, typed) {
   const now = ctx.clock.now();
@@ -50,21 +49,14 @@ export async function addDetails(ctx, designer, recordId, typed) {
       subjectId: recordId,
       ids: photosOf(details),
     });
-    if (!isDeepStrictEqual(photosOf(details), photosOf(record))) {
-      await tx
-        .delete(publications)
-        .where(
-          and(
-            eq(publications.recordId, recordId),
-            eq(publications.status, 'asked'),
-          ),
-        );
-    }
+    await dropOutdatedPublication(tx, record, photosOf(details));
+    const dueOn = dueDayOf(record.visitedAt, details.nextVisitWeeks);
     const [saved] = await tx
       .update(hairRecords)
       .set({
         ...details,
-        dueOn: dueDayOf(record.visitedAt, details.nextVisitWeeks),
+        dueOn,
+        isDueHandled: record.isDueHandled && dueOn === record.dueOn,
         [record.detailedAt ? 'editedAt' : 'detailedAt']: now,
       })
       .where(eq(hairRecords.id, recordId))

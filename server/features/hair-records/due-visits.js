@@ -1,10 +1,13 @@
-import {dayOf} from '@gyeol/domain/korean-time';
+import {HOUR, before, dayOf} from '@gyeol/domain/korean-time';
 import {and, getTableColumns, lte, not, sql} from 'drizzle-orm';
 import {inTransaction} from '../../db/connect.js';
 import {isLiveBooking} from '../../db/schema/bookings.js';
 import {hairRecords} from '../../db/schema/hair-records.js';
 import {isActiveId} from '../../db/visibility.js';
 import {tellCustomer} from './create-record.js';
+
+// A day begins at midnight, which is no time for a reminder.
+const MORNING = 9 * HOUR;
 
 // She has booked since, or has already had that kind of service again.
 export const isFollowedUp = sql`(exists (
@@ -21,7 +24,10 @@ export const announceDueVisits = ({db, clock}) =>
       .update(hairRecords)
       .set({isDueHandled: true})
       .where(
-        and(lte(hairRecords.dueOn, dayOf(now)), not(hairRecords.isDueHandled)),
+        and(
+          lte(hairRecords.dueOn, dayOf(before(now, MORNING))),
+          not(hairRecords.isDueHandled),
+        ),
       )
       .returning({
         ...getTableColumns(hairRecords),

@@ -4,6 +4,7 @@ import {and, between, eq, not} from 'drizzle-orm';
 import {given, prepared} from '../../db/prepared.js';
 import {hairRecords} from '../../db/schema/hair-records.js';
 import {listBookings} from '../bookings/read-bookings.js';
+import {isFindable} from '../designers/profile-access.js';
 import {readDiaries} from '../schedule/diary.js';
 import {findNextFreeTimes, nearDays} from '../schedule/free-times.js';
 import {isFollowedUp} from './due-visits.js';
@@ -38,7 +39,7 @@ async function findDueVisit({db, clock}, customer) {
   }
   const record = presentToCustomer(row);
   const id = record.designerId;
-  if (!id) {
+  if (!id || !(await isFindable(db, id))) {
     return {...record, nextFreeAt: null};
   }
   const diary = (await readDiaries(db, [id], nearDays(now))).get(id);

@@ -1,6 +1,6 @@
 // From record to portfolio. This is the only way to the Verified visit mark.
 import {isAdult} from '@gyeol/domain/age';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, ne, sql} from 'drizzle-orm';
 import {inTransaction} from '../../db/connect.js';
 import {hairRecords, publications} from '../../db/schema/hair-records.js';
 import {portfolioItems} from '../../db/schema/portfolio.js';
@@ -9,7 +9,7 @@ import {conflict, forbidden, found, invalid} from '../../http/problems.js';
 import {areBlocked} from '../accounts/blocks.js';
 import {refreshListing} from '../designers/listing.js';
 import {lockDesigner} from '../designers/lock-designer.js';
-import {copyPhoto} from '../media/attach-photos.js';
+import {copyPhoto, photosOf} from '../media/attach-photos.js';
 import {notify} from '../notices/notify.js';
 import {deleteWorks, insertWork} from '../portfolio/edit-works.js';
 import {tellCustomer} from './create-record.js';
@@ -53,7 +53,7 @@ export async function askToPublish(ctx, designer, recordId, work) {
   return readRecord(ctx, designer, recordId);
 }
 
-async function publish(tx, now, {designerId, bookingId}, work) {
+async function publish(tx, now, {designerId, bookingId, services}, work) {
   const copy = photoId => photoId && copyPhoto(tx, now, photoId, designerId);
   await lockDesigner(tx, designerId);
   const photoIds = [];
@@ -65,6 +65,8 @@ async function publish(tx, now, {designerId, bookingId}, work) {
     ...work,
     photoIds,
     beforePhotoId,
+    // What was done that day, whatever the menu says now.
+    type: services.find(({id}) => id === work.serviceId).type,
     verifiedBookingId: bookingId,
   });
   await refreshListing(tx, designerId);
@@ -75,6 +77,22 @@ export async function takeDownWorkOf(tx, {designerId, bookingId}) {
     await lockDesigner(tx, designerId);
     await deleteWorks(tx, eq(portfolioItems.verifiedBookingId, bookingId));
     await refreshListing(tx, designerId);
+  }
+}
+
+// Nothing stays asked for, or on show, that she can no longer see in her record.
+export async function dropOutdatedPublication(tx, record, keptPhotoIds) {
+  const isStanding = and(
+    eq(publications.recordId, record.id),
+    ne(publications.status, 'refused'),
+  );
+  const [standing] = await tx.select().from(publications).where(isStanding);
+  if (
+    standing &&
+    photosOf(standing.work).some(id => !keptPhotoIds.includes(id))
+  ) {
+    await takeDownWorkOf(tx, record);
+    await tx.delete(publications).where(isStanding);
   }
 }
 

@@ -134,9 +134,11 @@ async function readLastTime(
     return null;
   }
   const {productsUsed, notes, nextVisitWeeks} = alike[0];
-  const formulas = Object.assign(
-    {},
-    ...alike.toReversed().map(visit => visit.formulas),
+  const formulas = Object.fromEntries(
+    alike
+      .toReversed()
+      .flatMap(visit => Object.entries(visit.formulas))
+      .filter(([type]) => serviceTypes.includes(type)),
   );
   return {formulas, productsUsed, notes, nextVisitWeeks};
 }

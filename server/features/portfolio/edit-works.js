@@ -6,7 +6,7 @@ import {services} from '../../db/schema/designers.js';
 import {portfolioItems as works} from '../../db/schema/portfolio.js';
 import {conflict, found, invalid, notFound} from '../../http/problems.js';
 import {changeDesigner} from '../designers/change-designer.js';
-import {discardPhotosOf, setPhotos} from '../media/attach-photos.js';
+import {discardPhotosOf, photosOf, setPhotos} from '../media/attach-photos.js';
 
 const isKeptBy = designerId =>
   and(eq(works.designerId, designerId), ne(works.moderation, 'removed'));
@@ -25,14 +25,13 @@ async function toRow(tx, designerId, id, draft) {
   if (!service) {
     throw invalid('serviceId', 'choose_one');
   }
-  const ids = [...draft.photoIds, draft.beforePhotoId];
   await setPhotos(tx, {
     uploaderId: designerId,
     purpose: 'work',
     subjectId: id,
-    ids,
+    ids: photosOf(draft),
   });
-  const row = {...draft, ...service, id, designerId};
+  const row = {...service, ...draft, id, designerId};
   return {...row, keywords: keywordsOf(phrasesOfWork(row))};
 }
 
