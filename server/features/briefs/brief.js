@@ -5,7 +5,7 @@ import {END_OF_DAY} from '@gyeol/domain/schedule';
 import {and, eq, getTableColumns, gte, lt, sql} from 'drizzle-orm';
 import {bookings} from '../../db/schema/bookings.js';
 import {hairRecords} from '../../db/schema/hair-records.js';
-import {forbidden} from '../../http/problems.js';
+import {forbidden, found} from '../../http/problems.js';
 import {readBookingRow} from '../bookings/take-step.js';
 import {readAllergies} from '../hair-profiles/allergies.js';
 import {readHairProfile} from '../hair-profiles/profile.js';
@@ -24,7 +24,7 @@ export async function readBrief(ctx, designer, bookingId) {
     throw forbidden(refusal);
   }
   const {customerId, recordsShared} = booking;
-  await logViews(db, now, [bookingId]);
+  await logViews(db, now, designer, [bookingId]);
   const [{treatments, ...profile}, allergies, records] = await Promise.all([
     readHairProfile(db, customerId),
     readAllergies(ctx, customerId),
@@ -76,19 +76,21 @@ export async function listCautions({db, clock}, designer, date) {
       bleachedOn: recentChemicalWork(bleaches, now)[0]?.date ?? null,
     }))
     .filter(({hasAllergyNote, bleachedOn}) => hasAllergyNote || bleachedOn);
-  await logViews(
-    db,
-    now,
-    items.map(({bookingId}) => bookingId),
-  );
+  if (items.length > 0) {
+    await logViews(
+      db,
+      now,
+      designer,
+      items.map(({bookingId}) => bookingId),
+    );
+  }
   return {items, nextCursor: null};
 }
 
 export async function maySeeRecordPhoto({db, clock}, user, {subjectId}) {
-  const [record] = await db
-    .select()
-    .from(hairRecords)
-    .where(eq(hairRecords.id, subjectId));
+  const record = found(
+    await db.select().from(hairRecords).where(eq(hairRecords.id, subjectId)),
+  );
   if (record.designerId === user.id) {
     return true;
   }

@@ -1,17 +1,22 @@
 import {MINUTE, before} from '@gyeol/domain/korean-time';
 import {desc, eq, sql} from 'drizzle-orm';
+import {inTransaction} from '../../db/connect.js';
 import {profileViews} from '../../db/schema/hair-profiles.js';
 import {readOwnBooking} from '../bookings/read-bookings.js';
+import {lockDesigner} from '../designers/lock-designer.js';
 
 // A screen that refreshes is still one look.
 const ONE_LOOK = 10 * MINUTE;
 
-export const logViews = (db, now, bookingIds) =>
-  db.insert(profileViews).select(sql`
-    select gen_random_uuid(), viewed.id, ${now}::timestamptz
-    from unnest(${sql.param(bookingIds)}::uuid[]) as viewed (id)
-    where not exists (
-      select from profile_views where booking_id = viewed.id and viewed_at > ${before(now, ONE_LOOK)})`);
+export const logViews = (db, now, designer, bookingIds) =>
+  inTransaction(db, async tx => {
+    await lockDesigner(tx, designer.id);
+    await tx.insert(profileViews).select(sql`
+      select gen_random_uuid(), viewed.id, ${now}::timestamptz
+      from unnest(${sql.param(bookingIds)}::uuid[]) as viewed (id)
+      where not exists (
+        select from profile_views where booking_id = viewed.id and viewed_at > ${before(now, ONE_LOOK)})`);
+  });
 
 export async function listViews(ctx, customer, bookingId) {
   const {designer} = await readOwnBooking(ctx, customer, bookingId);
