@@ -35,11 +35,12 @@ export async function noteView(ctx, user, styleId) {
 const meaningOf = text => queryWords(text).sort().join(' ');
 
 export async function noteSearch(ctx, user, q) {
-  const {total} = await countDesigners(ctx, {q});
-  if (q && total > 0) {
+  // A search with no word in it, such as "???", finds everyone.
+  const meaning = meaningOf(q);
+  if (meaning && (await countDesigners(ctx, {q})).total > 0) {
     const row = {
       userId: user.id,
-      meaning: meaningOf(q),
+      meaning,
       typed: q,
       searchedAt: ctx.clock.now(),
     };
