@@ -6,6 +6,16 @@ import {Problem, notFound} from './http/problems.js';
 
 export const sessionRoom = sessionId => `session:${sessionId}`;
 
+// The adapter replaces a cut connection without giving it back, so each outage
+// would shrink the pool for good.
+const relayPool = pool => ({
+  query: (...query) => pool.query(...query),
+  async connect() {
+    const client = await pool.connect();
+    return client.once('end', () => client.release(true));
+  },
+});
+
 // `rooms` maps a room's prefix to a function that throws unless the user may join.
 export function createSockets(ctx, rooms) {
   const io = new Server({
@@ -14,7 +24,7 @@ export function createSockets(ctx, rooms) {
     maxHttpBufferSize: 4096,
   });
   io.adapter(
-    createAdapter(ctx.db.$client, {
+    createAdapter(relayPool(ctx.db.$client), {
       errorHandler: err => ctx.log.warn({err}, 'socket relay failed'),
     }),
   );
@@ -36,7 +46,9 @@ export function createSockets(ctx, rooms) {
       throw notFound();
     }
     const subjectId = readInput(id, subject, 'room');
-    await rooms[kind](ctx, await userOf(socket), subjectId);
+    const user = await userOf(socket);
+    await ctx.spend('writes', user.id);
+    await rooms[kind](ctx, user, subjectId);
     socket.join(`${kind}:${subjectId}`);
   }
 

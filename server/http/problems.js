@@ -44,13 +44,17 @@ function asProblem(error) {
   return new Problem(500, 'server_error');
 }
 
+// Express knows an error handler by its four parameters.
+// eslint-disable-next-line no-unused-vars
 export const answerWithProblem = log => (error, req, res, next) => {
-  if (res.headersSent) {
-    return next(error);
-  }
   const {status, code, details} = asProblem(error);
   if (status === 500) {
     log.error({err: error, requestId: req.id}, 'request failed');
+  }
+  // Express's own handler would print the error unfiltered.
+  if (res.headersSent) {
+    res.destroy();
+    return;
   }
   if (details?.retryAfter) {
     res.set('Retry-After', String(details.retryAfter));

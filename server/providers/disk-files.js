@@ -1,5 +1,4 @@
-import {createReadStream} from 'node:fs';
-import {mkdir, rm, stat, writeFile} from 'node:fs/promises';
+import {mkdir, open, rm, stat, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
 // File storage on this machine's disk. Keys are ours, never a person's text.
@@ -12,7 +11,8 @@ export function createDiskFiles(folder) {
     },
     sizeOf: async key => (await stat(pathOf(key))).size,
     // `range` is {start, end}, both included.
-    open: async (key, range) => createReadStream(pathOf(key), range),
+    open: async (key, range) =>
+      (await open(pathOf(key))).createReadStream(range),
     remove: key => rm(pathOf(key), {force: true}),
   };
 }
