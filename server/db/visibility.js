@@ -1,7 +1,11 @@
 // What other people may see. Every list and page asks these, and nothing else.
 import {and, eq, isNull, sql} from 'drizzle-orm';
 import {users} from './schema/accounts.js';
-import {consultations, isInAdviceList} from './schema/consultations.js';
+import {
+  answers,
+  consultations,
+  isInAdviceList,
+} from './schema/consultations.js';
 import {designerProfiles} from './schema/designers.js';
 
 export const isActive = and(
@@ -32,4 +36,13 @@ export const isVisibleQuestion = and(
   isActiveId(consultations.customerId),
 );
 
-export const isReadableAdvice = and(isInAdviceList, isVisibleQuestion);
+export const isVisibleAnswer = and(
+  isShown(answers.moderation),
+  isActiveId(answers.designerId),
+);
+
+export const isReadableAdvice = and(
+  isInAdviceList,
+  isVisibleQuestion,
+  sql`exists (select from answers where consultation_id = consultations.id and ${isVisibleAnswer})`,
+);

@@ -20,6 +20,7 @@ import {
 } from '../columns.js';
 import {users} from './accounts.js';
 import {designerProfiles, services} from './designers.js';
+import {media} from './media.js';
 
 export const isInOpenList =
   sql`is_open_to_all and status <> 'closed' and answer_count < ${MOST_ANSWERS}`.inlineParams();
@@ -57,6 +58,16 @@ export const consultations = pgTable(
       .on(table.createdAt, table.id)
       .where(isInAdviceList),
   ],
+);
+
+// A reference that is a copy of a work's photo, and must not outlive it.
+export const borrowedReferences = pgTable(
+  'borrowed_references',
+  {
+    photoId: belongsTo(() => media.id).primaryKey(),
+    sourceId: mentions(() => media.id),
+  },
+  table => [index().on(table.sourceId)],
 );
 
 // The customer and each answering designer, with the thread's place in their inbox.

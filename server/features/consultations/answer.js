@@ -4,12 +4,23 @@ import {inTransaction} from '../../db/connect.js';
 import {answers, consultations} from '../../db/schema/consultations.js';
 import {explainViolations} from '../../db/violations.js';
 import {conflict, forbidden} from '../../http/problems.js';
+import {lockDesigner} from '../designers/lock-designer.js';
 import {discardPhotosOf} from '../media/attach-photos.js';
 import {announce, recordActivity} from './activity.js';
 import {checkMayWrite, lockThread} from './exchange.js';
 import {startPreview} from './preview.js';
 import {findStanding} from './standing.js';
 import {insertSuggestion} from './suggestions.js';
+
+// An open question may have filled up or closed while she was writing.
+function refusalOf({isOpenToAll, status, answerCount}) {
+  if (isOpenToAll && status === 'closed') {
+    return conflict('consultation_closed');
+  }
+  return answerCount >= MOST_ANSWERS
+    ? conflict('enough_answers')
+    : forbidden('consultation_private');
+}
 
 export async function answerQuestion(
   ctx,
@@ -20,6 +31,7 @@ export async function answerQuestion(
   const now = ctx.clock.now();
   const designerId = designer.id;
   const {answer, customerId, events} = await inTransaction(ctx.db, async tx => {
+    await lockDesigner(tx, designerId);
     await lockThread(tx, consultationId);
     const {consultation, standing} = await findStanding(
       tx,
@@ -27,9 +39,7 @@ export async function answerQuestion(
       consultationId,
     );
     if (!standing) {
-      throw consultation.answerCount >= MOST_ANSWERS
-        ? conflict('enough_answers')
-        : forbidden('consultation_private');
+      throw refusalOf(consultation);
     }
     await checkMayWrite(tx, consultation, designerId);
 
@@ -88,8 +98,14 @@ export async function deleteAnswersOf(tx, designerId) {
     .where(isAffected);
   await tx
     .update(consultations)
-    .set({status: 'closed'})
-    .where(and(isAffected, eq(consultations.answerCount, 0)));
+    .set({status: 'open'})
+    .where(
+      and(
+        isAffected,
+        eq(consultations.status, 'answered'),
+        eq(consultations.answerCount, 0),
+      ),
+    );
   await tx
     .update(consultations)
     .set({status: 'closed'})

@@ -1,34 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {isAdult} from '@gyeol/domain/age';
-import {photoIdOf} from '@gyeol/domain/photos';
 import {and, eq} from 'drizzle-orm';
 import {inTransaction} from '../../db/connect.js';
 import {consultations} from '../../db/schema/consultations.js';
 import {forbidden, found, notFound} from '../../http/problems.js';
 import {areBlocked} from '../accounts/blocks.js';
 import {isFindable} from '../designers/profile-access.js';
-import {copyPhoto, setPhotos} from '../media/attach-photos.js';
-import {findLookbookItem} from '../saved/lookbook.js';
-import {readStyle} from '../styles/browse-styles.js';
+import {setPhotos} from '../media/attach-photos.js';
 import {recordActivity} from './activity.js';
 import {readThread} from './read-thread.js';
-
-async function findPictureToCopy(
-  ctx,
-  customer,
-  {lookbookItemId, styleId} = {},
-) {
-  if (!lookbookItemId && !styleId) {
-    return null;
-  }
-  const source = styleId
-    ? await readStyle(ctx, styleId)
-    : await findLookbookItem(ctx.db, customer, lookbookItemId);
-  if (!source?.imageUrl) {
-    throw forbidden('photo_unavailable');
-  }
-  return photoIdOf(source.imageUrl);
-}
+import {copyAsReference, findPictureToCopy} from './references.js';
 
 async function checkMayAsk(db, customer, designerId) {
   if (!(await isFindable(db, designerId))) {
@@ -53,7 +34,7 @@ export async function askQuestion(ctx, customer, {reference, ...draft}) {
 
   await inTransaction(ctx.db, async tx => {
     const referencePhotoId = pictureToCopy
-      ? await copyPhoto(tx, now, pictureToCopy, customer.id)
+      ? await copyAsReference(tx, now, pictureToCopy, customer.id)
       : reference?.photoId;
     const attach = (purpose, ids) =>
       setPhotos(tx, {uploaderId: customer.id, purpose, subjectId: id, ids});

@@ -7,6 +7,7 @@ import {isFindable} from '../designers/profile-access.js';
 import {IN_THE_THREAD, enterAs} from './standing.js';
 
 // Writes to one thread take turns, which keeps its counts and limits exact.
+// Take it after a designer's lock, never before, as suspension and deletion do.
 export const lockThread = (tx, id) =>
   tx
     .select({id: consultations.id})
@@ -51,4 +52,13 @@ export async function enterExchange(tx, user, answerId) {
     designerId,
     customerId: consultation.customerId,
   };
+}
+
+// For adding a preview or a suggestion, which a hidden answer would not show.
+export async function enterOwnAnswer(tx, designer, answerId) {
+  const exchange = await enterExchange(tx, designer, answerId);
+  if (exchange.answer.moderation !== 'visible') {
+    throw conflict('under_moderation');
+  }
+  return exchange;
 }

@@ -1,5 +1,6 @@
 import {photoRules} from './photo-rules.js';
 import {failStalledPreviews, generatePreview} from './preview.js';
+import {sweepReferences} from './references.js';
 import {routes} from './routes.js';
 import {IN_THE_THREAD, enterAs} from './standing.js';
 
@@ -10,5 +11,5 @@ export const consultations = {
     consultation: ({db}, user, id) => enterAs(IN_THE_THREAD, db, user, id),
   },
   slowTasks: {generatePreview},
-  sweeps: [failStalledPreviews],
+  sweeps: [failStalledPreviews, sweepReferences],
 };

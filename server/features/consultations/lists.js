@@ -1,17 +1,17 @@
+import {withoutName} from '@gyeol/domain/names';
 import {regionOf} from '@gyeol/domain/regions';
 import {and, between, eq, ne, not, notBetween, or, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {pagedList} from '../../db/paged-list.js';
 import {given, preparedRow} from '../../db/prepared.js';
 import {
-  answers,
   consultations,
   isInOpenList,
   threadMembers,
 } from '../../db/schema/consultations.js';
 import {
   isReadableAdvice,
-  isShown,
+  isVisibleAnswer,
   isVisibleQuestion,
 } from '../../db/visibility.js';
 import {toPage} from '../../http/paging.js';
@@ -118,16 +118,26 @@ export async function listOpen({db}, designer, {cursor = [0], limit}) {
   );
 }
 
-// Words alone: no name, photo, preview, price or message is ever selected here.
+// Words alone: no photo, preview, price or message is ever selected here.
 const selectAdvice = db =>
   db
     .select({
-      ...pick(consultations, 'id question createdAt'),
+      ...pick(SUMMARY, 'id question createdAt customerName'),
       answers: sql`(
         select coalesce(json_agg(json_build_object('id', id, 'text', text) order by created_at), '[]')
-        from answers where consultation_id = consultations.id and ${isShown(answers.moderation)})`,
+        from answers where consultation_id = consultations.id and ${isVisibleAnswer})`,
     })
     .from(consultations);
+
+// Designers greet her by name, and she may sign her question.
+const presentAdvice = ({customerName, question, answers, ...advice}) => ({
+  ...advice,
+  question: withoutName(question, customerName),
+  answers: answers.map(({id, text}) => ({
+    id,
+    text: withoutName(text, customerName),
+  })),
+});
 
 const readAdvicePage = pagedList(db => ({
   query: selectAdvice(db),
@@ -135,9 +145,11 @@ const readAdvicePage = pagedList(db => ({
   columns: [consultations.createdAt, consultations.id],
 }));
 
-export const listAdvice = ({db}, page) => readAdvicePage(db, {page});
+export const listAdvice = ({db}, page) =>
+  readAdvicePage(db, {page, present: presentAdvice});
 
 export const findAdvice = (db, id) =>
   selectAdvice(db).where(and(eq(consultations.id, id), isReadableAdvice));
 
-export const readAdvice = async ({db}, id) => found(await findAdvice(db, id));
+export const readAdvice = async ({db}, id) =>
+  presentAdvice(found(await findAdvice(db, id)));

@@ -4,10 +4,26 @@ import {
   consultations,
   messages,
 } from '../../db/schema/consultations.js';
+import {discardPhotosOf} from '../media/attach-photos.js';
 
-const moderate = table => (tx, id, moderation) =>
-  tx.update(table).set({moderation}).where(eq(table.id, id));
+// A removed post loses its pictures, as a removed review or work does.
+const moderate = (table, withoutPictures) => async (tx, id, moderation) => {
+  const isRemoved = moderation === 'removed';
+  await tx
+    .update(table)
+    .set({moderation, ...(isRemoved && withoutPictures)})
+    .where(eq(table.id, id));
+  if (isRemoved) {
+    await discardPhotosOf(tx, [id]);
+  }
+};
 
-export const moderateQuestion = moderate(consultations);
-export const moderateAnswer = moderate(answers);
+export const moderateQuestion = moderate(consultations, {
+  ownPhotoIds: [],
+  referencePhotoId: null,
+});
+export const moderateAnswer = moderate(answers, {
+  previewPhotoId: null,
+  previewStatus: 'none',
+});
 export const moderateMessage = moderate(messages);

@@ -1,13 +1,18 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import {answers} from '../../db/schema/consultations.js';
 import {isOpenReport, reports} from '../../db/schema/moderation.js';
 import {findStanding, seesOwnPhotos, seesReference} from './standing.js';
 
-const isReportedTo = async (db, user, targetId) =>
+// A moderator's own report opens no private photo to her.
+export const isReportedTo = async (db, user, targetId) =>
   user.role === 'admin' &&
   (await db.$count(
     reports,
-    and(eq(reports.targetId, targetId), isOpenReport),
+    and(
+      eq(reports.targetId, targetId),
+      isOpenReport,
+      sql`${reports.reporterId} is distinct from ${user.id}`,
+    ),
   )) > 0;
 
 // Besides the customer, who owns all three kinds.

@@ -3,6 +3,7 @@
 import {mayTryPreview} from '@gyeol/domain/consultations';
 import {MINUTE, before} from '@gyeol/domain/korean-time';
 import {and, eq, lte} from 'drizzle-orm';
+import pTimeout from 'p-timeout';
 import {pick} from '../../db/columns.js';
 import {inTransaction} from '../../db/connect.js';
 import {answers, consultations} from '../../db/schema/consultations.js';
@@ -11,7 +12,7 @@ import {queueJob} from '../../jobs/queue.js';
 import {setPhotos} from '../media/attach-photos.js';
 import {readPhotoBytes, storePhoto} from '../media/photo-files.js';
 import {announce} from './activity.js';
-import {enterExchange} from './exchange.js';
+import {enterOwnAnswer} from './exchange.js';
 
 const PATIENCE = 2 * MINUTE;
 const GIVE_UP_AFTER = 4 * MINUTE;
@@ -44,7 +45,7 @@ export async function startPreview({preview, clock}, tx, consultation, answer) {
 
 export async function requestPreview(ctx, designer, answerId) {
   const {exchange, started} = await inTransaction(ctx.db, async tx => {
-    const entered = await enterExchange(tx, designer, answerId);
+    const entered = await enterOwnAnswer(tx, designer, answerId);
     return {
       exchange: entered,
       started: await startPreview(
@@ -107,11 +108,13 @@ async function settle(ctx, job, previewPhotoId) {
 }
 
 async function makePicture(ctx, {customerId, ownPhotoIds, referencePhotoId}) {
-  const picture = await ctx.preview.generate({
+  const making = ctx.preview.generate({
     ownPhoto: await readPhotoBytes(ctx, ownPhotoIds[0]),
     referencePhoto: await readPhotoBytes(ctx, referencePhotoId),
     signal: AbortSignal.timeout(PATIENCE),
   });
+  // Frees the job's lane even when a provider does not heed the signal.
+  const picture = await pTimeout(making, {milliseconds: PATIENCE});
   return (await storePhoto(ctx, customerId, picture)).id;
 }
 

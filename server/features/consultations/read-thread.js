@@ -4,6 +4,7 @@ import {and, eq, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {given, prepared} from '../../db/prepared.js';
 import {answers} from '../../db/schema/consultations.js';
+import {isVisibleDesignerId} from '../../db/visibility.js';
 import {signedPhotoUrl} from '../media/signed-links.js';
 import {readDiaries} from '../schedule/diary.js';
 import {
@@ -27,6 +28,7 @@ const readAnswers = prepared((db, {isCustomer}) =>
           'ratingAvg', rating_avg, 'reviewCount', review_count)
         from designer_profiles join users on users.id = user_id
         where user_id = answers.designer_id and deletion_requested_at is null)`,
+      isBookable: isVisibleDesignerId(sql`answers.designer_id`),
       messages: sql`(
         select coalesce(json_agg(json_build_object('id', id, 'senderId', sender_id, 'text', text,
           'moderation', moderation, 'createdAt', created_at) order by created_at, id), '[]')
@@ -60,11 +62,12 @@ async function readSuggestedDiaries(db, rows) {
   );
 }
 
-const presentSuggestion = (suggestion, diary, now) => ({
+const presentSuggestion = (suggestion, {isBookable, diary}, now) => ({
   ...suggestion,
   times: suggestion.times.map(time => ({
     startsAt: new Date(time),
     isFree:
+      isBookable &&
       suggestion.service.isOffered &&
       canStartAt(diary, time, suggestion.service.durationMin, now),
   })),
@@ -74,7 +77,11 @@ const presentSuggestion = (suggestion, diary, now) => ({
 const withoutHiddenText = post =>
   post.moderation === 'visible' ? post : {...post, text: null};
 
-function presentAnswer(ctx, {previewPhotoId, designer, ...answer}, diaries) {
+function presentAnswer(
+  ctx,
+  {previewPhotoId, designer, isBookable, ...answer},
+  diaries,
+) {
   const isShown = answer.moderation === 'visible';
   return {
     ...withoutHiddenText(answer),
@@ -89,7 +96,7 @@ function presentAnswer(ctx, {previewPhotoId, designer, ...answer}, diaries) {
       ? answer.suggestions.map(suggestion =>
           presentSuggestion(
             suggestion,
-            diaries.get(answer.designerId),
+            {isBookable, diary: diaries.get(answer.designerId)},
             ctx.clock.now(),
           ),
         )

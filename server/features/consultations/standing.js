@@ -6,7 +6,7 @@ import {isTakingAnswers} from '@gyeol/domain/consultations';
 import {eq, getTableColumns, sql} from 'drizzle-orm';
 import {given, prepared} from '../../db/prepared.js';
 import {consultations} from '../../db/schema/consultations.js';
-import {isVisibleQuestion} from '../../db/visibility.js';
+import {isVisibleDesignerId, isVisibleQuestion} from '../../db/visibility.js';
 import {forbidden, found} from '../../http/problems.js';
 import {isBlockedBetween} from '../accounts/blocks.js';
 
@@ -21,6 +21,7 @@ const read = prepared(db =>
         sql`consultations.customer_id`,
         given('userId'),
       ),
+      isViewerFindable: isVisibleDesignerId(given('userId')),
       isUnread: sql`(select is_unread from thread_members where consultation_id = consultations.id and user_id = ${given('userId')})`,
     })
     .from(consultations)
@@ -44,8 +45,14 @@ function standingOf(user, consultation) {
 }
 
 export async function findStanding(db, user, consultationId) {
-  const consultation = found(await read(db, {consultationId, userId: user.id}));
-  return {consultation, standing: standingOf(user, consultation)};
+  const {isViewerFindable, ...consultation} = found(
+    await read(db, {consultationId, userId: user.id}),
+  );
+  return {
+    consultation,
+    isViewerFindable,
+    standing: standingOf(user, consultation),
+  };
 }
 
 export const IN_THE_THREAD = ['customer', 'answering'];
@@ -60,6 +67,9 @@ export async function enterAs(standings, db, user, consultationId) {
 
 export const seesReference = ({standing}) => IN_THE_THREAD.includes(standing);
 
+// A designer whose profile is hidden cannot answer, so she has no need to look.
 export const seesOwnPhotos = view =>
   seesReference(view) ||
-  (view.standing === 'browsing' && view.consultation.isByAdult);
+  (view.standing === 'browsing' &&
+    view.consultation.isByAdult &&
+    view.isViewerFindable);

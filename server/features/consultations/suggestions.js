@@ -20,7 +20,7 @@ import {readDiaries} from '../schedule/diary.js';
 import {pickServices} from '../schedule/free-times.js';
 import {slotIdsAt} from '../schedule/slots.js';
 import {announce, recordActivity} from './activity.js';
-import {enterExchange} from './exchange.js';
+import {enterOwnAnswer} from './exchange.js';
 
 // A row of booking_suggestions, with its service and times as they are today.
 export const suggestionJson = sql`json_build_object(
@@ -38,13 +38,13 @@ export function daysSpanning(times) {
   return {from: days[0], to: days.at(-1)};
 }
 
+// Callers hold the designer's lock.
 export async function insertSuggestion(
   tx,
   now,
   {id: answerId, designerId},
   {serviceId, price, times},
 ) {
-  await lockDesigner(tx, designerId);
   if (
     (await tx.$count(
       bookingSuggestions,
@@ -80,7 +80,8 @@ export async function insertSuggestion(
 export async function suggestBooking(ctx, designer, answerId, draft) {
   const now = ctx.clock.now();
   const {exchange, ids} = await inTransaction(ctx.db, async tx => {
-    const entered = await enterExchange(tx, designer, answerId);
+    await lockDesigner(tx, designer.id);
+    const entered = await enterOwnAnswer(tx, designer, answerId);
     const {consultationId, customerId, answer} = entered;
     await recordActivity(tx, now, {
       consultationId,

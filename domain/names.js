@@ -1,0 +1,15 @@
+const LATIN = '[\\p{Script=Latin}\\d]';
+const TITLE = '\\s?(님|씨|고객|디자이너)';
+
+const asPattern = text => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+
+// Blanks a person's name in what someone wrote. Korean joins titles and
+// particles to a name (민지님은), so only Latin words have edges. A name of one
+// character is part of too many words, and counts only before a title.
+export function withoutName(text, name) {
+  const ending = name.length > 1 ? `(?!${LATIN})` : `(?=${TITLE})`;
+  return text.replace(
+    new RegExp(`(?<!${LATIN})${asPattern(name)}${ending}`, 'giu'),
+    '…',
+  );
+}
