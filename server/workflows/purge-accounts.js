@@ -6,17 +6,19 @@ import {users} from '../db/schema/accounts.js';
 import {deleteAccount} from '../features/accounts/account.js';
 import {annulBookings} from '../features/bookings/annul-bookings.js';
 import {deleteAnswersOf} from '../features/consultations/answer.js';
+import {dropOrphanedReferences} from '../features/consultations/references.js';
 import {
   forgetPublicationsBy,
   takeDownWorksShowing,
 } from '../features/hair-records/publish.js';
 import {discardPhotosOwnedBy} from '../features/media/attach-photos.js';
-import {forgetReportsOn} from '../features/moderation/queue.js';
+import {forgetReportsOn} from '../features/moderation/forget-reports.js';
 import {
   anonymiseReviews,
   deleteReviewsOf,
 } from '../features/reviews/moderate-reviews.js';
 import {forgetScrapsOf} from '../features/saved/scraps.js';
+import {forgetSearchesFor} from '../features/styles/forget-searches.js';
 import {queueJob} from '../jobs/queue.js';
 
 const FAREWELL = {
@@ -34,14 +36,16 @@ const FAREWELL = {
 async function purge(tx, now, user) {
   const {id, email, language} = user;
   await annulBookings(tx, now, id);
+  await forgetReportsOn(tx, user);
   await takeDownWorksShowing(tx, id);
   await anonymiseReviews(tx, user);
   await deleteReviewsOf(tx, id);
   await deleteAnswersOf(tx, id);
   await forgetPublicationsBy(tx, id);
   await forgetScrapsOf(tx, id);
-  await forgetReportsOn(tx, id);
+  await forgetSearchesFor(tx, user);
   await discardPhotosOwnedBy(tx, id);
+  await dropOrphanedReferences(tx);
   await deleteAccount(tx, id);
   await queueJob(tx, 'mailFarewell', {email, language});
 }
@@ -72,5 +76,11 @@ export async function purgeAccounts({db, clock, log}) {
   }
 }
 
+// A job that kept failing would hold her address for good, so a mailbox that
+// no longer exists ends it.
 export const mailFarewell = ({mailer}, {email, language}) =>
-  mailer.send({to: email, ...FAREWELL[language]});
+  mailer.send({to: email, ...FAREWELL[language]}).catch(error => {
+    if (!(error.command === 'RCPT TO' && error.responseCode >= 500)) {
+      throw error;
+    }
+  });

@@ -8,8 +8,11 @@ export const routes = [
     summary: 'Count a device that opened the app from a campaign link',
     access: 'anyone',
     body: z.object({
-      campaign: z.string().regex(CAMPAIGN_NAME),
-      advertisingIdHash: z.string().regex(/^[0-9a-f]{64}$/),
+      campaign: z.string().trim().toLowerCase().regex(CAMPAIGN_NAME),
+      advertisingIdHash: z
+        .string()
+        .toLowerCase()
+        .regex(/^[0-9a-f]{64}$/),
     }),
     status: 204,
     handle: (ctx, {body}) => recordAttribution(ctx, body),

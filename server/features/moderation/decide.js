@@ -45,7 +45,7 @@ export const decideCase = (
       content &&
       (moderation === 'removed' || content.moderation === 'hidden')
     ) {
-      await setVisibility(tx, target, content, moderation);
+      await setVisibility(tx, target, {...content, reason}, moderation);
       // The suspension's own notice says it all.
       if (decision !== 'suspend') {
         await tellAuthor(tx, now, {

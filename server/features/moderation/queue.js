@@ -1,12 +1,13 @@
 import {HOUR, after, before} from '@gyeol/domain/korean-time';
 import {publicPhotoUrl} from '@gyeol/domain/photos';
 import {REVIEW_TIME} from '@gyeol/domain/reports';
-import {and, eq, lte, ne, not, sql} from 'drizzle-orm';
+import {and, lte, not, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {inTransaction} from '../../db/connect.js';
 import {pagedList} from '../../db/paged-list.js';
 import {isOpenReport, reports} from '../../db/schema/moderation.js';
 import {found} from '../../http/problems.js';
+import {isReportedTo} from '../consultations/photo-rules.js';
 import {signedPhotoUrl} from '../media/signed-links.js';
 import {isOpenAbout, tellModerators} from './set-visibility.js';
 import {readAccountToJudge} from './suspend.js';
@@ -63,7 +64,7 @@ const presentContent = (
   ],
 });
 
-export async function readCase(ctx, target) {
+export async function readCase(ctx, moderator, target) {
   const open = await ctx.db
     .select({
       ...pick(reports, 'id authorId reason note quote createdAt'),
@@ -74,6 +75,9 @@ export async function readCase(ctx, target) {
     .orderBy(reports.createdAt);
   const first = found(open);
   const content = await findTarget(ctx.db, target);
+  if (content && !(await isReportedTo(ctx.db, moderator, target.targetId))) {
+    content.signedPhotoIds = [];
+  }
   return {
     ...target,
     dueAt: dueAtOf(first),
@@ -104,11 +108,3 @@ export const warnOfDueReports = ({db, clock}) =>
       });
     }
   });
-
-// A review outlives its author, so reports on it still need their decision.
-export const forgetReportsOn = (tx, authorId) =>
-  tx
-    .delete(reports)
-    .where(
-      and(eq(reports.authorId, authorId), ne(reports.targetType, 'review')),
-    );

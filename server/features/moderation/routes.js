@@ -36,7 +36,7 @@ export const routes = [
     summary: 'A reported thing in context, with its reports',
     access: 'moderator',
     params: target,
-    handle: (ctx, {params}) => readCase(ctx, params),
+    handle: (ctx, {user, params}) => readCase(ctx, user, params),
   }),
   route('POST /moderation/reports/:targetType/:targetId/decision', {
     summary: 'Dismiss the reports, remove the thing, or suspend its author',

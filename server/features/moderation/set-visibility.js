@@ -26,11 +26,12 @@ export async function lockTarget(tx, target) {
   return findTarget(tx, target);
 }
 
-export async function setVisibility(tx, target, {designerId}, moderation) {
+export async function setVisibility(tx, target, facts, moderation) {
+  const {designerId} = facts;
   if (designerId) {
     await lockDesigner(tx, designerId);
   }
-  await applyModeration(tx, target, moderation);
+  await applyModeration(tx, target, moderation, facts);
   if (designerId) {
     await refreshListing(tx, designerId);
   }

@@ -1,7 +1,7 @@
 // Everything that can be reported, behind one shape. For each kind:
 //   find      {authorId, moderation, text, photoIds, ...}, or undefined once it is gone
 //   isSeenBy  whether this person can see it, and so may report it
-//   moderate  makes it visible, hidden or removed
+//   moderate  makes it visible, hidden or removed, given what `find` gave and the reason
 // `designerId` names a designer whose search row the change touches, and
 // `context` is what a moderator needs to read it by.
 import {and, eq, isNull, ne, sql} from 'drizzle-orm';
@@ -24,14 +24,31 @@ import {
 import {findStanding} from '../consultations/standing.js';
 import {setProfile} from '../designers/change-designer.js';
 import {isFindable} from '../designers/profile-access.js';
+import {setPhotos} from '../media/attach-photos.js';
 import {moderateWork} from '../portfolio/edit-works.js';
 import {moderateReply, moderateReview} from '../reviews/moderate-reviews.js';
 
-const isOnFindableProfile = (db, user, {designerId}) =>
-  isFindable(db, designerId);
+const isOnOpenProfile = (db, user, {designerId}) =>
+  designerId === user.id || isFindable(db, designerId);
 
-const isPublicAdvice = async (db, consultationId) =>
-  (await findAdvice(db, consultationId)).length > 0;
+const isInAdvice = async (db, consultationId, postId) =>
+  (await findAdvice(db, consultationId))
+    .flatMap(advice => [advice, ...advice.answers])
+    .some(({id}) => id === postId);
+
+// A removed profile goes back through verification, which is her way to return.
+async function moderateProfile(tx, id, moderation, {reason}) {
+  await setProfile(tx, id, {moderation});
+  if (moderation === 'removed') {
+    await setPhotos(tx, {purpose: 'avatar', subjectId: id, ids: []});
+    await setProfile(tx, id, {
+      bio: '',
+      photoId: null,
+      verificationStatus: 'rejected',
+      rejectionReason: reason,
+    });
+  }
+}
 
 const isInExchange = (user, {customerId, answererId}) =>
   [customerId, answererId].includes(user.id);
@@ -60,8 +77,8 @@ const KINDS = {
         .from(designerProfiles)
         .innerJoin(users, eq(users.id, designerProfiles.userId))
         .where(eq(users.id, id)),
-    isSeenBy: isOnFindableProfile,
-    moderate: (tx, id, moderation) => setProfile(tx, id, {moderation}),
+    isSeenBy: isOnOpenProfile,
+    moderate: moderateProfile,
   },
   work: {
     find: (db, id) =>
@@ -71,11 +88,21 @@ const KINDS = {
           authorId: works.designerId,
           text: sql`concat_ws(chr(10), title, nullif(caption, ''))`,
           photoIds: sql`photo_ids || ${presentIds(works.beforePhotoId)}`,
+          showsSomeoneLeaving: sql`exists (
+            select from bookings join users on users.id = customer_id
+            where bookings.id = portfolio_items.verified_booking_id and deletion_requested_at is not null)`,
         })
         .from(works)
         .where(eq(works.id, id)),
-    isSeenBy: isOnFindableProfile,
-    moderate: moderateWork,
+    isSeenBy: isOnOpenProfile,
+    moderate: (tx, id, moderation, {showsSomeoneLeaving}) =>
+      moderateWork(
+        tx,
+        id,
+        moderation === 'visible' && showsSomeoneLeaving
+          ? 'withheld'
+          : moderation,
+      ),
   },
   review: {
     find: (db, id) =>
@@ -87,7 +114,7 @@ const KINDS = {
         })
         .from(reviews)
         .where(and(eq(reviews.id, id), isNull(reviews.deletedAt))),
-    isSeenBy: isOnFindableProfile,
+    isSeenBy: isOnOpenProfile,
     moderate: moderateReview,
   },
   reply: {
@@ -104,8 +131,7 @@ const KINDS = {
         .from(reviews)
         .where(and(eq(reviews.id, id), ne(reviews.reply, ''))),
     isSeenBy: (db, user, reply) =>
-      reply.reviewModeration === 'visible' &&
-      isOnFindableProfile(db, user, reply),
+      reply.reviewModeration === 'visible' && isOnOpenProfile(db, user, reply),
     moderate: moderateReply,
   },
   consultation: {
@@ -121,7 +147,7 @@ const KINDS = {
         .where(eq(consultations.id, id)),
     isSeenBy: async (db, user, {id}) =>
       (await findStanding(db, user, id)).standing !== null ||
-      isPublicAdvice(db, id),
+      isInAdvice(db, id, id),
     moderate: moderateQuestion,
   },
   answer: {
@@ -129,7 +155,7 @@ const KINDS = {
       db
         .select({
           ...EXCHANGE,
-          ...pick(answers, 'moderation text'),
+          ...pick(answers, 'id moderation text'),
           authorId: answers.designerId,
           signedPhotoIds: presentIds(answers.previewPhotoId),
           context: consultations.question,
@@ -138,7 +164,8 @@ const KINDS = {
         .innerJoin(consultations, isAnswerTo)
         .where(eq(answers.id, id)),
     isSeenBy: (db, user, answer) =>
-      isInExchange(user, answer) || isPublicAdvice(db, answer.consultationId),
+      isInExchange(user, answer) ||
+      isInAdvice(db, answer.consultationId, answer.id),
     moderate: moderateAnswer,
   },
   message: {
@@ -169,5 +196,9 @@ export const isSeenBy = (db, user, {targetType}, content) =>
   content?.moderation === 'visible' &&
   KINDS[targetType].isSeenBy(db, user, content);
 
-export const applyModeration = (tx, {targetType, targetId}, moderation) =>
-  KINDS[targetType].moderate(tx, targetId, moderation);
+export const applyModeration = (
+  tx,
+  {targetType, targetId},
+  moderation,
+  facts,
+) => KINDS[targetType].moderate(tx, targetId, moderation, facts);

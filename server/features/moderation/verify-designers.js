@@ -63,6 +63,7 @@ export const judgeApplicant = (
     await setProfile(tx, userId, {
       verificationStatus: status,
       rejectionReason: reason,
+      moderation: 'visible',
     });
     await notify(tx, now, {
       kind: `designer_${status}`,
