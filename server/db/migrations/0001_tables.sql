@@ -119,6 +119,11 @@ CREATE TABLE "booking_suggestions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "borrowed_references" (
+	"photo_id" uuid PRIMARY KEY NOT NULL,
+	"source_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "consultations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"customer_id" uuid NOT NULL,
@@ -499,6 +504,8 @@ ALTER TABLE "answers" ADD CONSTRAINT "answers_consultation_id_consultations_id_f
 ALTER TABLE "answers" ADD CONSTRAINT "answers_designer_id_designer_profiles_user_id_fk" FOREIGN KEY ("designer_id") REFERENCES "public"."designer_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_suggestions" ADD CONSTRAINT "booking_suggestions_answer_id_answers_id_fk" FOREIGN KEY ("answer_id") REFERENCES "public"."answers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_suggestions" ADD CONSTRAINT "booking_suggestions_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "borrowed_references" ADD CONSTRAINT "borrowed_references_photo_id_media_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "borrowed_references" ADD CONSTRAINT "borrowed_references_source_id_media_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consultations" ADD CONSTRAINT "consultations_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consultations" ADD CONSTRAINT "consultations_designer_id_designer_profiles_user_id_fk" FOREIGN KEY ("designer_id") REFERENCES "public"."designer_profiles"("user_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_answer_id_answers_id_fk" FOREIGN KEY ("answer_id") REFERENCES "public"."answers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -560,6 +567,7 @@ CREATE INDEX "answers_designer_id_index" ON "answers" USING btree ("designer_id"
 CREATE INDEX "answers_generating" ON "answers" USING btree ("preview_started_at") WHERE preview_status = 'generating';--> statement-breakpoint
 CREATE INDEX "booking_suggestions_answer_id_index" ON "booking_suggestions" USING btree ("answer_id");--> statement-breakpoint
 CREATE INDEX "booking_suggestions_service_id_index" ON "booking_suggestions" USING btree ("service_id");--> statement-breakpoint
+CREATE INDEX "borrowed_references_source_id_index" ON "borrowed_references" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "consultations_customer_id_index" ON "consultations" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "consultations_designer_id_index" ON "consultations" USING btree ("designer_id");--> statement-breakpoint
 CREATE INDEX "consultations_open" ON "consultations" USING btree ("created_at","id") WHERE is_open_to_all and status <> 'closed' and answer_count < 5;--> statement-breakpoint
