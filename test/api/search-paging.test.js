@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {sql} from 'drizzle-orm';
 import {CUT, everyDay} from '../support/factories.js';
 import {worldForFile} from '../support/world-for-file.js';
 
@@ -66,3 +67,41 @@ for (const [sort, keyOf] of Object.entries(SORT_KEYS)) {
     assert.deepEqual([total, totalCapped], [designers.length, false]);
   });
 }
+
+// Copies have no weekly hours, so they are never free.
+async function copyDesigner({id}, count) {
+  for (const [table, key] of [
+    ['users', 'id'],
+    ['designer_profiles', 'user_id'],
+    ['listings', 'id'],
+  ]) {
+    const [rows, column] = [table, key].map(name => sql.identifier(name));
+    await world.ctx.db.execute(sql`
+      insert into ${rows} select copy.*
+      from ${rows} original, generate_series(1, ${count}::int) number,
+        json_populate_record(original, json_build_object(
+          ${key}::text, md5(number::text), 'email', number, 'verification_id', number)) copy
+      where original.${column} = ${id}`);
+    await world.ctx.db.execute(sql`analyze ${rows}`);
+  }
+}
+
+test('among 700 at one position, pages miss nobody and reach the one who is free', async () => {
+  const regionCode = '26350';
+  await copyDesigner(
+    await world.make.designer({regionCode, week: everyDay()}),
+    699,
+  );
+  const furthest = await world.make.designer({
+    regionCode,
+    profile: {lat: 35.23},
+  });
+  const filters = {lat: 35.17, lng: 129.15, sort: 'distance', limit: 50};
+
+  const ids = sortedIds(await readPages(filters));
+  assert.deepEqual([ids.length, new Set(ids).size], [701, 701]);
+  assert.deepEqual(
+    sortedIds(await readPages({...filters, date: world.day(2)})),
+    [furthest.id],
+  );
+});
