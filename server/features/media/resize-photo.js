@@ -70,14 +70,17 @@ async function encode(image, side, mostBytes, quality = BEST_QUALITY) {
 }
 
 // Every size is encoded afresh from bare pixels, so no metadata can survive.
-export async function resizePhoto(bytes, {isHeic = false} = {}) {
+// Only a bundled picture, which is a clean WebP already, is its own full size.
+export async function resizePhoto(bytes, {isHeic, isBundled} = {}) {
   const {data, info} = await decodePixels(bytes, isHeic);
   const {width, height, channels} = info;
   const image = sharp(data, {raw: {width, height, channels}});
   const sizes = await Promise.all(
     Object.entries(PHOTO_SIZES).map(async ([size, side]) => [
       size,
-      await encode(image, side, MOST_BYTES[size]),
+      isBundled && size === 'full'
+        ? bytes
+        : await encode(image, side, MOST_BYTES[size]),
     ]),
   );
   return {width, height, sizes};

@@ -8,10 +8,14 @@ import {storePhoto} from '../media/photo-files.js';
 import {markCatalogueChanged} from './catalogue.js';
 import {storeVideo} from './videos.js';
 
+const LOOKS_AT_ONCE = 4;
+
 async function loadLook(ctx, {name, pictures, hasVideo, style}, createdAt) {
   const photos = await Promise.all(
     pictures.map(async picture =>
-      storePhoto(ctx, null, await readFile(picturePath(picture))),
+      storePhoto(ctx, null, await readFile(picturePath(picture)), {
+        isBundled: true,
+      }),
     ),
   );
   const photoIds = photos.map(({id}) => id);
@@ -40,8 +44,14 @@ export async function loadStarterStyles(ctx) {
     look => !loaded.some(({name}) => name === look.name),
   );
   const now = ctx.clock.now();
-  for (const [index, look] of missing.entries()) {
-    await loadLook(ctx, look, after(now, index));
-  }
+  // The lanes share one iterator, so each look is taken once.
+  const waiting = missing.entries();
+  await Promise.all(
+    Array.from({length: LOOKS_AT_ONCE}, async () => {
+      for (const [index, look] of waiting) {
+        await loadLook(ctx, look, after(now, index));
+      }
+    }),
+  );
   return missing.length;
 }
