@@ -130,6 +130,7 @@ test('one person gets one account, even with two verified tickets', async () => 
   await first.signUp();
   await assertRefused(second.signUp(), 403, 'already_registered');
   await assertRefused(third.verifyAs(person), 403, 'already_registered');
+  await assertNotKept(second.email, third.email);
 });
 
 test('when the provider does not answer, the same ticket can try again', async t => {

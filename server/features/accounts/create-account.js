@@ -1,7 +1,8 @@
 import {users} from '../../db/schema/accounts.js';
 import {forbidden} from '../../http/problems.js';
-import {discardTicket, readTicket} from './tickets.js';
+import {denyTicket, discardTicket, readTicket} from './tickets.js';
 
+// Gives nothing if she already has an account: throwing would undo the denial.
 export async function createAccount(
   tx,
   now,
@@ -11,7 +12,6 @@ export async function createAccount(
   if (!identity) {
     throw forbidden('identity_required');
   }
-  await discardTicket(tx, ticket);
   const [user] = await tx
     .insert(users)
     .values({
@@ -27,8 +27,8 @@ export async function createAccount(
     })
     .onConflictDoNothing()
     .returning();
-  if (!user) {
-    throw forbidden('already_registered');
-  }
+  await (user
+    ? discardTicket(tx, ticket)
+    : denyTicket(tx, now, ticket, 'already_registered'));
   return user;
 }

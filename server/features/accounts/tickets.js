@@ -2,7 +2,7 @@
 import {TICKET_LIFETIME} from '@gyeol/domain/accounts';
 import {after} from '@gyeol/domain/korean-time';
 import {and, eq, gt} from 'drizzle-orm';
-import {signUpTickets} from '../../db/schema/accounts.js';
+import {signUpDenials, signUpTickets} from '../../db/schema/accounts.js';
 import {unauthorised} from '../../http/problems.js';
 import {hashToken, randomToken} from '../../secrets.js';
 
@@ -41,3 +41,9 @@ export const updateTicket = (db, ticket, changes) =>
 
 export const discardTicket = (db, ticket) =>
   db.delete(signUpTickets).where(isTicket(ticket));
+
+// Of a refused newcomer, only the time and the reason are kept.
+export async function denyTicket(tx, now, ticket, reason) {
+  await discardTicket(tx, ticket);
+  await tx.insert(signUpDenials).values({reason, createdAt: now});
+}

@@ -5,9 +5,9 @@ import {isOldEnoughToJoin} from '@gyeol/domain/age';
 import {eq} from 'drizzle-orm';
 import pTimeout from 'p-timeout';
 import {inTransaction} from '../../db/connect.js';
-import {signUpDenials, users} from '../../db/schema/accounts.js';
+import {users} from '../../db/schema/accounts.js';
 import {Problem, conflict, forbidden} from '../../http/problems.js';
-import {discardTicket, readTicket, updateTicket} from './tickets.js';
+import {denyTicket, readTicket, updateTicket} from './tickets.js';
 
 const PATIENCE = 8000;
 
@@ -51,10 +51,7 @@ export async function finishIdentityCheck(
 
   const reason = await reasonToDeny(db, person, now);
   if (reason) {
-    await inTransaction(db, async tx => {
-      await discardTicket(tx, ticket);
-      await tx.insert(signUpDenials).values({reason, createdAt: now});
-    });
+    await inTransaction(db, tx => denyTicket(tx, now, ticket, reason));
     throw forbidden(reason);
   }
   await updateTicket(db, ticket, {
