@@ -1,6 +1,16 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
+const SESSION_SETTINGS = [
+  'timezone=UTC',
+  // A machine that vanishes mid-booking must not keep its designer locked.
+  'idle_in_transaction_session_timeout=60s',
+  // Index reads are cheap on SSDs, and compiling a short query never pays.
+  'random_page_cost=1.1',
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+];
+
 const wrap = client => drizzle({client, casing: 'snake_case'});
 
 export function connectDatabase(connectionString, log, {poolSize = 16} = {}) {
@@ -8,9 +18,10 @@ export function connectDatabase(connectionString, log, {poolSize = 16} = {}) {
     connectionString,
     max: poolSize,
     connectionTimeoutMillis: 10_000,
-    // Index reads are cheap on SSDs, and compiling a short query never pays.
-    options:
-      '-c timezone=UTC -c random_page_cost=1.1 -c jit=off -c max_parallel_workers_per_gather=0',
+    // Listening connections are silent for long, and firewalls drop such ones.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   });
   // Without listeners, a cut connection would end the process.
   const noteLoss = err => log.warn({err}, 'database connection lost');

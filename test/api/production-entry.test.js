@@ -1,6 +1,7 @@
 // One deployment's first day. Each test carries on from the one before.
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {emailedCode} from '../support/emailed-code.js';
 import {
   eventually,
   newKey,
@@ -15,8 +16,7 @@ let make;
 
 async function signUp(email, person) {
   const app = server.as();
-  await app.post('/auth/code', {email});
-  const [code] = /\d{6}/.exec(mailbox.list(email)[0].subject);
+  const code = await emailedCode({stranger: app, mailbox}, email);
   const {ticket} = await app.post('/auth/verify', {email, code});
   const {url} = await app.post('/auth/identity/start', {ticket});
   const {headers} = await app.send(
