@@ -214,3 +214,23 @@ test('she edits for 30 days, and deleting uses up the visit’s one review', asy
   assert.equal(await statusOf(stranger, photoUrls[0]), 404);
   await assertRefused(review(visit), 409, 'already_reviewed');
 });
+
+test('a review outlives its author without her name, in her text or the reply', async () => {
+  const customer = await make.customer({
+    displayName: 'An',
+    legalName: 'An Minji',
+  });
+  const visit = await colourVisit(world, {customer});
+  const {id} = await review(visit, {text: 'Another good cut. An Minji'});
+  await visit.designer.put(`/reviews/${id}/reply`, {text: 'Any time, An!'});
+  await customer.post('/me/deletion');
+  await world.advance(30 * MINUTES_A_DAY);
+  const {
+    items: [kept],
+  } = await stranger.get(`/designers/${visit.designer.id}/reviews`);
+  assert.deepEqual(
+    [kept.authorName, kept.text, kept.reply],
+    [null, 'Another good cut. …', 'Any time, …!'],
+  );
+  await assertRating(visit.designer, [1, 5]);
+});

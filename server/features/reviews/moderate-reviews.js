@@ -1,4 +1,5 @@
-import {eq, sql} from 'drizzle-orm';
+import {withoutName} from '@gyeol/domain/names';
+import {eq} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {reviews} from '../../db/schema/reviews.js';
 import {lockDesigner} from '../designers/lock-designer.js';
@@ -46,14 +47,19 @@ export async function deleteReviewsOf(tx, designerId) {
   );
 }
 
-export const anonymiseReviews = (tx, {id, displayName}) =>
-  tx
+// She may have signed her review, and designers often greet her in their reply.
+export async function anonymiseReviews(tx, {id, legalName, displayName}) {
+  const unnamed = text =>
+    [legalName, displayName].filter(Boolean).reduce(withoutName, text);
+  const written = await tx
     .update(reviews)
-    // Designers often greet the customer by name in their reply.
-    .set({
-      ...NO_TRAITS,
-      photoIds: [],
-      customerId: null,
-      reply: sql`replace(reply, ${displayName}, '…')`,
-    })
-    .where(eq(reviews.customerId, id));
+    .set({...NO_TRAITS, photoIds: [], customerId: null})
+    .where(eq(reviews.customerId, id))
+    .returning(pick(reviews, 'id text reply'));
+  for (const review of written) {
+    await tx
+      .update(reviews)
+      .set({text: unnamed(review.text), reply: unnamed(review.reply)})
+      .where(eq(reviews.id, review.id));
+  }
+}
