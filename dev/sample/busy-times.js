@@ -30,14 +30,10 @@ function phoneBookingsOf(stage, designer) {
   const {random, diaries, day} = stage;
   return [0, 0, 1, 1, 2, 3, 4, 5, 6, 8].flatMap(inDays => {
     const hours = random.pick([1, 1.5, 2]);
-    const times = diaries.freeTimes(designer, day(inDays), hours * 60);
-    return times.length === 0
-      ? []
-      : makeBlock(stage, designer, {
-          kind: 'phone_booking',
-          hours,
-          startsAt: random.pick(times),
-        });
+    const startsAt = diaries.anyFreeTime(designer, day(inDays), hours * 60);
+    return startsAt
+      ? makeBlock(stage, designer, {kind: 'phone_booking', hours, startsAt})
+      : [];
   });
 }
 

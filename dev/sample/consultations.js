@@ -14,8 +14,8 @@ const TIME_TO_REPLY = 18 * MINUTE;
 
 function suggestionOf({diaries, day}, designer, {service, price, inDays}) {
   const {id, durationMin} = designer.menu[service];
-  const times = inDays.map(
-    ahead => diaries.freeTimes(designer, day(ahead), durationMin)[0],
+  const times = inDays.map(ahead =>
+    diaries.anyFreeTime(designer, day(ahead), durationMin),
   );
   return {serviceId: id, price, times};
 }

@@ -7,7 +7,7 @@ import {addAccounts, makeAccount} from './accounts.js';
 
 // District, gender and keys. A Korean name follows its key after a colon.
 const CROWD = [
-  ['11440', 'female', 'yerin nayeon chaewon mina hana bora eunji sohee emma'],
+  ['11440', 'female', 'nayeon chaewon hana bora eunji sohee emma'],
   ['11440', 'female', 'dasom yeji seulgi hyerin claire miso ahyeon sena'],
   ['11440', 'female', 'jimin:지민 suyeon:수연 eunseo:은서 hayoon:하윤'],
   ['11440', 'male', 'doyun junho taemin woojin daniel siwoo:시우 gunwoo:건우'],
@@ -45,6 +45,8 @@ const FINE_AND_FLAT = {
 const CHARACTERS = [
   {key: 'jiwoo', age: 28, hair: FINE_AND_FLAT},
   {key: 'sua', hair: {...FINE_AND_FLAT, length: 'long', scalp: 'dry'}},
+  {key: 'yerin', hair: {...FINE_AND_FLAT, volume: 'normal', scalp: 'normal'}},
+  {key: 'mina', hair: {...FINE_AND_FLAT, length: 'short'}},
   {key: 'harin', age: 16},
   {key: 'kangmin', gender: 'male'},
   {key: 'rocky', gender: 'male', daysHere: 60},

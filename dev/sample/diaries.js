@@ -14,43 +14,42 @@ import {
 // The server forgets a finished visit's time. These diaries keep every visit,
 // so that the past has no overlaps either.
 export function createDiaries(random) {
-  const visits = [];
-  const take = visit => visits.push(visit);
+  const diaries = new Map();
+  const diaryOf = person => diaries.get(person) ?? [];
 
-  function freeTimes(designer, day, minutes) {
-    const busy = visits
-      .filter(visit => visit.designer === designer)
-      .map(visit => [
-        slotAt(visit.startsAt),
-        slotAt(visit.startsAt) + slotsFor(visit.minutes),
+  function take({designer, customer, startsAt, minutes}) {
+    const first = slotAt(startsAt);
+    for (const person of [designer, customer].filter(Boolean)) {
+      diaries.set(person, [
+        ...diaryOf(person),
+        [first, first + slotsFor(minutes)],
       ]);
-    return freeStartsOn(
-      {week: designer.week, busy},
-      day,
-      minutes,
-      instantAt(day),
-    ).map(startOfSlot);
+    }
+  }
+
+  function anyFreeTime(designer, day, minutes) {
+    const diary = {week: designer.week, busy: diaryOf(designer)};
+    const starts = freeStartsOn(diary, day, minutes, instantAt(day));
+    return starts.length > 0 ? startOfSlot(random.pick(starts)) : null;
   }
 
   const hasVisitNear = (customer, day, daysApart) =>
-    visits.some(
-      visit =>
-        visit.customer === customer &&
-        Math.abs(daysBetween(dayOf(visit.startsAt), day)) < daysApart,
+    diaryOf(customer).some(
+      ([first]) =>
+        Math.abs(daysBetween(dayOf(startOfSlot(first)), day)) < daysApart,
     );
 
   // Takes a time on `day`, or on the nearest day with room in `direction`.
   function takeNear(visit, day, {direction, daysApart = 1}) {
-    const times = hasVisitNear(visit.customer, day, daysApart)
-      ? []
-      : freeTimes(visit.designer, day, visit.minutes);
-    if (times.length === 0) {
+    const startsAt =
+      !hasVisitNear(visit.customer, day, daysApart) &&
+      anyFreeTime(visit.designer, day, visit.minutes);
+    if (!startsAt) {
       return takeNear(visit, addDays(day, direction), {direction, daysApart});
     }
-    const startsAt = random.pick(times);
     take({...visit, startsAt});
     return startsAt;
   }
 
-  return {take, takeNear, freeTimes};
+  return {take, takeNear, anyFreeTime};
 }

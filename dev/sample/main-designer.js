@@ -1,5 +1,5 @@
 import {HOUR} from '@gyeol/domain/korean-time';
-import {book, complete, request, review} from './bookings.js';
+import {attend, book, complete, request, review} from './bookings.js';
 import {blockTimes} from './busy-times.js';
 import {lookNamed} from './looks.js';
 import {detailsOf} from './record-details.js';
@@ -22,6 +22,12 @@ const DIARY = [
   [5, 18, 'sohee', 'cut moistureCare'],
   [6, 11, 'eunseo', 'colour'],
   [8, 14, 'yeji', 'spiralPerm', 'hippie-perm-copper'],
+];
+
+// These give "Same as last time" a formula to copy.
+const EARLIER_COLOURS = [
+  ['mina', -57, 'blunt-bob-wine'],
+  ['yerin', -62, 'c-curl-lob-copper'],
 ];
 
 const NOTES = {
@@ -87,12 +93,10 @@ const BLOCKS = [
   {inDays: 9, hour: 0, hours: 24, kind: 'day_off', note: 'Family visit'},
 ];
 
-async function finish(stage, {visit, look}) {
-  await complete(
-    stage,
-    visit,
-    look && {...detailsOf(stage.random, look), look},
-  );
+const recordOf = ({random}, look) => look && {...detailsOf(random, look), look};
+
+async function finish(stage, {visit, details}) {
+  await complete(stage, visit, details);
   const written = REVIEWS[visit.customer.key];
   if (written) {
     await review(stage, visit, written);
@@ -100,7 +104,7 @@ async function finish(stage, {visit, look}) {
 }
 
 export async function seedMainDesigner(stage) {
-  const started = [];
+  const booked = [];
   for (const [inDays, hour, who, services, look] of DIARY) {
     const visit = await book(stage, {
       who,
@@ -111,16 +115,24 @@ export async function seedMainDesigner(stage) {
       look,
       note: NOTES[who],
     });
-    if (visit.startsAt <= stage.now) {
-      started.push({visit, look: lookNamed(look)});
-    }
+    booked.push({visit, details: recordOf(stage, lookNamed(look))});
   }
+  const started = booked.filter(({visit}) => visit.startsAt <= stage.now);
   // The latest is left for her to complete: before she opens, last night's.
   for (const entry of started.slice(0, -1)) {
     await finish(stage, entry);
   }
   for (const plan of REQUESTS) {
     await request(stage, {...plan, with: 'seoyeon'});
+  }
+  for (const [who, inDays, look] of EARLIER_COLOURS) {
+    await attend(stage, {
+      who,
+      inDays,
+      with: 'seoyeon',
+      services: ['colour'],
+      details: recordOf(stage, lookNamed(look)),
+    });
   }
   await blockTimes(stage, stage.people.seoyeon, BLOCKS);
 }

@@ -6,18 +6,20 @@ import {createPhotoStock} from './photo-stock.js';
 const SEED = 1440;
 const ROWS_AN_INSERT = 500;
 
+const createRandom = () => new Random(MersenneTwister19937.seed(SEED));
+
 // What every topic shares. `people` fills up by key, such as people.jiwoo.
 export function createStage(ctx) {
   const now = ctx.clock.now();
-  const random = new Random(MersenneTwister19937.seed(SEED));
   const at = instant => ({...ctx, clock: {now: () => instant}});
   return {
     db: ctx.db,
     now,
-    random,
+    random: createRandom(),
     people: {},
     photos: createPhotoStock(ctx),
-    diaries: createDiaries(random),
+    // Its draws depend on the weekday, and must not shift all the others.
+    diaries: createDiaries(createRandom()),
     day: (daysAhead = 0) => addDays(dayOf(now), daysAhead),
     // Both give a ctx for the server's functions, with its clock stopped.
     at,
