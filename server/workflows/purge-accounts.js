@@ -20,6 +20,7 @@ import {
 import {forgetScrapsOf} from '../features/saved/scraps.js';
 import {forgetSearchesFor} from '../features/styles/forget-searches.js';
 import {queueJob} from '../jobs/queue.js';
+import {lockDesignersOf} from './request-deletion.js';
 
 const FAREWELL = {
   en: {
@@ -35,6 +36,7 @@ const FAREWELL = {
 // Foreign keys remove the rest with the user's row. These steps are what they cannot do.
 async function purge(tx, now, user) {
   const {id, email, language} = user;
+  await lockDesignersOf(tx, id);
   await annulBookings(tx, now, id);
   await forgetReportsOn(tx, user);
   await takeDownWorksShowing(tx, id);
