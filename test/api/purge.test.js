@@ -112,6 +112,7 @@ test('a purged customer is in no table or file, and her review stays unnamed', a
   assert.deepEqual(
     unused.map(({name}) => name),
     [],
+    'exerciseEverything must leave a row in every table',
   );
 
   assert.deepEqual(await purgeAndFindNothing(customer), new Set());

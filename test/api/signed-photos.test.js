@@ -14,7 +14,6 @@ import {
   threadOf,
 } from '../support/consulting.js';
 import {
-  addStyle,
   applyForApproval,
   casePath,
   decide,
@@ -22,6 +21,7 @@ import {
   report,
   targetOf,
 } from '../support/moderating.js';
+import {addStyle} from '../support/styles.js';
 import {worldForFile} from '../support/world-for-file.js';
 
 const world = await worldForFile({preview: instantPreview()});

@@ -13,12 +13,12 @@ import {
 import {itemsAt} from './looking.js';
 import {
   SALON_DETAILS,
-  addStyle,
   applyForApproval,
   decide,
   report,
   targetOf,
 } from './moderating.js';
+import {addStyle} from './styles.js';
 
 const photoBy = async person => (await person.upload()).id;
 

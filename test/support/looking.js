@@ -1,5 +1,6 @@
 // Short ways to ask what a person finds in the app or her mailbox.
 import {createClient} from './client.js';
+import {emailedCode} from './emailed-code.js';
 
 export const itemsAt = async (person, path) => (await person.get(path)).items;
 
@@ -17,9 +18,11 @@ export async function mailSubjectsOf(world, {email}) {
   return world.mailbox.list(email).map(({subject}) => subject);
 }
 
-export async function signInAgain({stranger, mailbox, url}, {email}) {
-  await stranger.post('/auth/code', {email, language: 'en'});
-  const [code] = mailbox.list(email)[0].subject.match(/\d{6}/);
-  const {token, user} = await stranger.post('/auth/verify', {email, code});
-  return {...user, token, ...createClient(url, token)};
+export async function signInAgain(world, {email}) {
+  const code = await emailedCode(world, email);
+  const {token, user} = await world.stranger.post('/auth/verify', {
+    email,
+    code,
+  });
+  return {...user, token, ...createClient(world.url, token)};
 }

@@ -29,14 +29,3 @@ export const applyForApproval = async (designer, changes) =>
     licencePhotoId: (await designer.upload()).id,
     ...changes,
   });
-
-export const addStyle = async moderator =>
-  moderator.post('/styles', {
-    title: 'Soft bob',
-    titleKo: '소프트 단발',
-    description: 'Chin length',
-    descriptionKo: '턱선 기장',
-    category: 'cut',
-    genderFit: 'any',
-    photoIds: [(await moderator.upload()).id],
-  });
