@@ -127,7 +127,7 @@ test('a purged customer is in no table or file, and her review stays unnamed', a
       review.photoUrls,
       review.traits,
     ],
-    [4, 'Seoyeon listens', null, [], null],
+    [4, 'Seoyeon listens. …', null, [], null],
   );
   const summary = await stranger.get(`${profile}/review-summary`);
   const [card] = await itemsAt(stranger, '/designers?q=Seoyeon');

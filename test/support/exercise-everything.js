@@ -108,7 +108,7 @@ export async function publishVisit({make, ctx}, {customer, designer}, offer) {
 async function review({customer, designer}, booking) {
   const written = await customer.post(`/bookings/${booking.id}/review`, {
     rating: 4,
-    text: `${designer.displayName} listens`,
+    text: `${designer.displayName} listens. ${customer.legalName}`,
     photoIds: [await photoBy(customer)],
     showTraits: true,
   });
