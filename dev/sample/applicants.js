@@ -1,18 +1,12 @@
 import {HOUR} from '@gyeol/domain/korean-time';
 import sharp from 'sharp';
-import {openProfile} from '../../server/features/designers/own-profile.js';
 import {submitVerification} from '../../server/features/designers/submit-verification.js';
 import {storePhoto} from '../../server/features/media/photo-files.js';
 import {judgeApplicant} from '../../server/features/moderation/verify-designers.js';
-import {addAccounts, makeAccount} from './accounts.js';
-import {phoneOf} from './designers.js';
+import {APPLICANT_TABLE} from './designer-table.js';
+import {seedDesigners} from './designers.js';
 
-// Key, salon, district, address, and how many hours ago she sent her licence.
-const APPLICANTS = [
-  ['dahye', 'Salon Dalbit', '11440', '2F, 31 Seongji-gil', 20],
-  ['eunsol', 'Hair Poom', '26500', '1F, 88 Suyeong-ro', 6],
-  ['mirae', 'Studio Mirae', '11590', '3F, 17 Sangdo-ro', 75],
-];
+const HOURS_SINCE_SENDING = {dahye: 20, eunsol: 6, mirae: 75};
 
 const drawLicence = ({legalName, birthDate}) =>
   sharp(
@@ -31,39 +25,33 @@ const drawLicence = ({legalName, birthDate}) =>
     .png()
     .toBuffer();
 
-async function apply(stage, [key, salonName, regionCode, address, hoursAgo]) {
-  const ctx = stage.ago(hoursAgo * HOUR);
-  const applicant = makeAccount(stage, {
-    key,
-    regionCode,
-    role: 'designer',
-    gender: 'female',
-    daysHere: Math.ceil(hoursAgo / 24),
-  });
-  await addAccounts(stage, [applicant]);
-  await openProfile(ctx.db, applicant);
-  const licence = await storePhoto(
-    ctx,
-    applicant.id,
-    await drawLicence(applicant),
-  );
+async function sendLicence({ago}, applicant) {
+  const {id, key, salonName, regionCode, address, phone} = applicant;
+  const ctx = ago(HOURS_SINCE_SENDING[key] * HOUR);
+  const licence = await storePhoto(ctx, id, await drawLicence(applicant));
   await submitVerification(ctx, applicant, {
     salonName,
     regionCode,
     address,
-    phone: phoneOf(stage.random),
+    phone,
     licencePhotoId: licence.id,
   });
 }
 
+// Their profiles are ready, so approving one puts her straight into search.
 export async function seedApplicants(stage) {
   const {people, ago} = stage;
-  for (const row of APPLICANTS) {
-    await apply(stage, row);
+  const applicants = await seedDesigners(stage, APPLICANT_TABLE, {
+    verificationStatus: 'pending',
+    daysHere: 4,
+  });
+  for (const applicant of applicants) {
+    await sendLicence(stage, applicant);
   }
   await judgeApplicant(ago(70 * HOUR), people.moderator, people.mirae.id, {
     status: 'rejected',
     reason:
       'We found no salon at this address. Please check it and send again.',
   });
+  return applicants;
 }

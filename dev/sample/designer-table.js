@@ -43,6 +43,12 @@ export const DESIGNER_TABLE = [
   ['iseul', 'Baram Hair', '50110', 'Aewol-ro', 'care', 5, 4.8],
 ];
 
+export const APPLICANT_TABLE = [
+  ['dahye', 'Salon Dalbit', '11440', 'Seongji-gil', 'bobs', 0, 0],
+  ['eunsol', 'Hair Poom', '26500', 'Suyeong-ro', 'care', 0, 0],
+  ['mirae', 'Studio Mirae', '11590', 'Sangdo-ro', 'colour', 0, 0],
+];
+
 export const MEN =
   'minjun taeyang hyunwoo rowoon jihoon jun seungho wonjae dongha jaehyun sanghoon'.split(
     ' ',
@@ -111,4 +117,8 @@ export const BIOS = {
   sanghoon: 'Easy cuts and soft perms, across from the university gate.',
   iseul:
     'Care for hair that lives with salt, sun and wind. I use Jeju camellia oil.',
+  dahye:
+    'Soft bobs and wispy fringes, in a two-chair salon near Hapjeong Station.',
+  eunsol: 'Slow, thorough treatments for tired hair and tired people.',
+  mirae: 'Everyday colour that needs little upkeep.',
 };

@@ -7,7 +7,7 @@ import {weeklyHours} from '../../server/db/schema/schedule.js';
 import {refreshListing} from '../../server/features/designers/listing.js';
 import {refreshSummary} from '../../server/features/reviews/summary.js';
 import {addAccounts, makeAccount} from './accounts.js';
-import {BIOS, DESIGNER_TABLE, MEN} from './designer-table.js';
+import {BIOS, MEN} from './designer-table.js';
 import {featuredDesigners} from './featured-designers.js';
 import {chooseWeek} from './hours.js';
 import {makeMenu} from './menus.js';
@@ -31,29 +31,31 @@ function placeIn(random, regionCode) {
 }
 
 // No Korean exchange begins with 0, so "Call" can ring nobody.
-export const phoneOf = random => `0700000${random.integer(1000, 9999)}`;
+const phoneOf = random => `0700000${random.integer(1000, 9999)}`;
 
-function makeDesigner(stage, deal, row) {
+function makeDesigner(stage, deal, row, standing) {
   const {random} = stage;
   const [name, salonName, regionCode, street, speciality, reviewCount, rating] =
     row;
   const [key, koreanName] = name.split(':');
   const gender = MEN.includes(key) ? 'male' : 'female';
   const [building, floor] = [random.integer(5, 140), random.integer(1, 4)];
+  const ownLook = deal(LOOKS_BY_GENDER[gender]);
+  const looks = chooseLooks(random, SPECIALITIES[speciality]);
   const designer = {
-    ...makeAccount(stage, {key, koreanName, gender, regionCode}),
+    ...makeAccount(stage, {key, koreanName, gender, regionCode, ...standing}),
     role: 'designer',
-    verificationStatus: 'approved',
+    phone: phoneOf(random),
     salonName,
     address: koreanName
       ? `${street} ${building}, ${floor}층`
       : `${floor}F, ${building} ${street}`,
     aim: {reviewCount, rating},
-    portrait: deal(LOOKS_BY_GENDER[gender]).pictures[0],
+    portrait: ownLook.pictures[0],
     place: placeIn(random, regionCode),
     priceLevel: priceLevelOf(regionCode) * random.real(0.85, 1.15),
     week: chooseWeek(random),
-    looks: chooseLooks(random, SPECIALITIES[speciality]),
+    looks: looks.filter(look => look !== ownLook),
     ...featuredDesigners(stage)[key],
   };
   return {
@@ -62,7 +64,7 @@ function makeDesigner(stage, deal, row) {
   };
 }
 
-function profileOf({random, photos}, designer) {
+function profileOf({photos}, designer) {
   const {id, salonName, address, regionCode, verificationStatus} = designer;
   return {
     ...designer.place,
@@ -72,7 +74,7 @@ function profileOf({random, photos}, designer) {
     regionCode,
     verificationStatus,
     bio: BIOS[designer.key],
-    phone: phoneOf(random),
+    phone: designer.phone,
     photoId: photos.reserve(designer, designer.portrait, 'avatar', id),
     submittedAt: designer.createdAt,
   };
@@ -85,9 +87,9 @@ const serviceRowsOf = ({id, menu, createdAt}) =>
     createdAt: after(createdAt, index),
   }));
 
-export async function seedDesigners(stage) {
+export async function seedDesigners(stage, table, standing) {
   const deal = createDealer(stage.random);
-  const designers = DESIGNER_TABLE.map(row => makeDesigner(stage, deal, row));
+  const designers = table.map(row => makeDesigner(stage, deal, row, standing));
   await addAccounts(stage, designers);
   await stage.insert(
     designerProfiles,

@@ -44,6 +44,7 @@ const REVIEWS = {
     text: 'The ends turn in by themselves, just as promised. She even drew me a little diagram for drying it.',
     keywords: ['listened', 'easy_at_home'],
     pictures: lookNamed('c-curl-lob-choco-brown').pictures,
+    delay: 7 * HOUR,
     reply: 'Stick it on the mirror! See you in a few months.',
   },
   suyeon: {
@@ -103,7 +104,8 @@ async function finish(stage, {visit, details}) {
   }
 }
 
-export async function seedMainDesigner(stage) {
+// Gives her confirmed visits, in order.
+export async function bookMainDiary(stage) {
   const booked = [];
   for (const [inDays, hour, who, services, look] of DIARY) {
     const visit = await book(stage, {
@@ -117,14 +119,14 @@ export async function seedMainDesigner(stage) {
     });
     booked.push({visit, details: recordOf(stage, lookNamed(look))});
   }
-  const started = booked.filter(({visit}) => visit.startsAt <= stage.now);
-  // The latest is left for her to complete: before she opens, last night's.
-  for (const entry of started.slice(0, -1)) {
-    await finish(stage, entry);
-  }
   for (const plan of REQUESTS) {
     await request(stage, {...plan, with: 'seoyeon'});
   }
+  await blockTimes(stage, stage.people.seoyeon, BLOCKS);
+  return booked;
+}
+
+export async function workThroughMainDiary(stage, booked) {
   for (const [who, inDays, look] of EARLIER_COLOURS) {
     await attend(stage, {
       who,
@@ -134,5 +136,9 @@ export async function seedMainDesigner(stage) {
       details: recordOf(stage, lookNamed(look)),
     });
   }
-  await blockTimes(stage, stage.people.seoyeon, BLOCKS);
+  const started = booked.filter(({visit}) => visit.startsAt <= stage.now);
+  // The latest is left for her to complete: before she opens, last night's.
+  for (const entry of started.slice(0, -1)) {
+    await finish(stage, entry);
+  }
 }

@@ -26,7 +26,9 @@ async function storeBeforePictures(ctx) {
   const stored = await Promise.all(
     [...names].map(async name => [
       name,
-      await storePhoto(ctx, null, await readFile(picturePath(name))),
+      await storePhoto(ctx, null, await readFile(picturePath(name)), {
+        isBundled: true,
+      }),
     ]),
   );
   const ids = stored.map(([, photo]) => photo.id);

@@ -1,5 +1,5 @@
 import {keywordsOf, phrasesOfWork} from '@gyeol/domain/keywords';
-import {DAY, before} from '@gyeol/domain/korean-time';
+import {before} from '@gyeol/domain/korean-time';
 import {descriptionOf, titleOf} from '@gyeol/domain/styles';
 import {publications} from '../../server/db/schema/hair-records.js';
 import {portfolioItems} from '../../server/db/schema/portfolio.js';
@@ -74,7 +74,11 @@ function makeWork(
   const type = look.style.category;
   const createdAt =
     visit?.record.detailedAt ??
-    before(now, (position * 12 + random.integer(2, 12)) * DAY);
+    before(
+      now,
+      ((now - designer.createdAt) * (position + 1)) /
+        (designer.looks.length + 1),
+    );
   const showsBefore = look.before && (visit || random.bool(0.6));
   return {
     row: {

@@ -7,10 +7,11 @@ import {seedBusyTimes} from './busy-times.js';
 import {catchUp} from './catch-up.js';
 import {seedConsultations} from './consultations.js';
 import {seedCustomers} from './customers.js';
+import {DESIGNER_TABLE} from './designer-table.js';
 import {listDesigners, seedDesigners} from './designers.js';
 import {readStyleIds} from './looks.js';
 import {seedMainCustomer} from './main-customer.js';
-import {seedMainDesigner} from './main-designer.js';
+import {bookMainDiary, workThroughMainDiary} from './main-designer.js';
 import {seedPastVisits} from './past-visits.js';
 import {seedPortfolios} from './portfolios.js';
 import {seedReports} from './reports.js';
@@ -18,43 +19,51 @@ import {seedReviews} from './reviews.js';
 import {seedSaved} from './saved.js';
 import {createStage} from './stage.js';
 import {seedCampaigns, seedTickets} from './support.js';
-import {seedTrends} from './trends.js';
+import {seedSearches, seedStyleInterest} from './trends.js';
 
 const MODERATOR = {key: 'moderator', role: 'admin', regionCode: '11440'};
 
-// Needs no picture's file, so it runs while the pictures are being resized.
-async function seedPeopleAndTheirPast(stage) {
+async function seedWithoutPictures(stage) {
   await addAccounts(stage, [makeAccount(stage, MODERATOR)]);
   const crowd = await seedCustomers(stage);
-  const designers = await seedDesigners(stage);
-  const visits = await seedPastVisits(stage, designers, crowd);
-  await seedReviews(stage, designers, visits);
+  const approved = await seedDesigners(stage, DESIGNER_TABLE, {
+    verificationStatus: 'approved',
+  });
+  const designers = [...approved, ...(await seedApplicants(stage))];
+  const visits = await seedPastVisits(stage, approved, crowd);
+  await seedReviews(stage, approved, visits);
   await seedPortfolios(stage, designers, visits);
   await listDesigners(stage, designers);
-  await seedApplicants(stage);
+
+  // Visits at set hours go first, and those at any free time fit around them.
+  const mainDiary = await bookMainDiary(stage);
+  const others = approved.filter(one => one !== stage.people.seoyeon);
+  await seedBusyTimes(stage, others, crowd);
+
+  await seedSearches(stage, crowd);
+  await seedReports(stage);
   await seedTickets(stage);
   await seedCampaigns(stage);
-  return {crowd, designers};
+  return {crowd, mainDiary};
+}
+
+async function seedWithPictures(stage, {crowd, mainDiary}) {
+  await stage.insert(media, stage.photos.reservedRows());
+  await workThroughMainDiary(stage, mainDiary);
+  await seedMainCustomer(stage);
+  const styleIds = await readStyleIds(stage.db);
+  const adviceIds = await seedConsultations(stage, styleIds);
+  await seedSaved(stage, {styleIds, adviceIds});
+  await seedStyleInterest(stage, crowd, styleIds);
 }
 
 export async function seedSampleData(ctx) {
   const stage = createStage(ctx);
-  const [{crowd, designers}] = await Promise.all([
-    seedPeopleAndTheirPast(stage),
+  // Resizing the pictures takes longest, so all that can runs beside it.
+  const [seeded] = await Promise.all([
+    seedWithoutPictures(stage),
     stage.photos.load(),
   ]);
-  await stage.insert(media, stage.photos.reservedRows());
-  const styleIds = await readStyleIds(ctx.db);
-
-  // Visits at set hours go first, and those at any free time fit around them.
-  await seedMainDesigner(stage);
-  await seedMainCustomer(stage);
-  const others = designers.filter(one => one !== stage.people.seoyeon);
-  await seedBusyTimes(stage, others, crowd);
-
-  const adviceIds = await seedConsultations(stage, styleIds);
-  await seedSaved(stage, {styleIds, adviceIds});
-  await seedTrends(stage, crowd, styleIds);
-  await seedReports(stage);
+  await seedWithPictures(stage, seeded);
   await catchUp(stage);
 }

@@ -39,10 +39,12 @@ const TICKETS = [
   },
   {
     who: 'dahye',
-    hoursAgo: 3,
+    hoursAgo: 14,
     subject: 'Did my licence arrive?',
     message:
       'I sent my licence and hope to open next week. Do you need anything else?',
+    reply:
+      'It arrived, and we need nothing else. You will get a notice once it has been checked.',
   },
 ];
 

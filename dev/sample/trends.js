@@ -25,14 +25,19 @@ const SEARCHES = [
 ];
 const MOST_SEARCHERS = 10;
 
-// The server's sweep turns these into trend scores and popular terms.
-export async function seedTrends({now, random, ago, insert}, crowd, styleIds) {
-  const lately = () => random.integer(1, 120) * HOUR;
+const lately = random => random.integer(1, 120) * HOUR;
+
+// The server's sweep turns views and saves into trend scores.
+export async function seedStyleInterest(
+  {now, random, insert},
+  crowd,
+  styleIds,
+) {
   const interest = LOOKS.flatMap(({name}) => {
     const rank = TRENDING.indexOf(name);
     const viewers = rank < 0 ? random.integer(2, 14) : 50 - rank * 4;
     return random.sample(crowd, viewers).map(({id}, index) => {
-      const viewedAt = before(now, lately());
+      const viewedAt = before(now, lately(random));
       return {
         userId: id,
         styleId: styleIds[name],
@@ -52,9 +57,12 @@ export async function seedTrends({now, random, ago, insert}, crowd, styleIds) {
         createdAt: savedAt,
       })),
   );
+}
+
+export async function seedSearches({random, ago}, crowd) {
   for (const [rank, term] of SEARCHES.entries()) {
     for (const customer of random.sample(crowd, MOST_SEARCHERS - rank)) {
-      await noteSearch(ago(lately()), customer, term);
+      await noteSearch(ago(lately(random)), customer, term);
     }
   }
 }

@@ -180,6 +180,17 @@ test('the moderator has work of every kind, Dahye’s licence included', async (
   assert.equal((await moderator.send('GET', licencePhotoUrl)).status, 200);
 });
 
+test('approving Dahye puts her into search with her portfolio', async () => {
+  const dahye = await signIn(MAIN_ACCOUNTS.pendingDesigner);
+  await assertNoneEmpty(dahye, ['/notices', '/tickets', '/me/works']);
+  const [{id}] = await listAll(moderator, '/moderation/designers');
+  await moderator.post(`/moderation/designers/${id}/approve`);
+  await assertNoneEmpty(jiwoo, [
+    '/designers?q=Dalbit',
+    `/designers/${id}/portfolio`,
+  ]);
+});
+
 test('Seoyeon is in the middle of a full day, with a visit to complete', async () => {
   const today = `/schedule/days/${world.day()}`;
   await assertNoneEmpty(seoyeon, [
