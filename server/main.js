@@ -15,8 +15,9 @@ const TIME_TO_STOP = 25_000;
 // Longer than a proxy's usual minute, so it never reuses a connection as we close it.
 const KEEP_ALIVE = 65_000;
 
-// A kept-alive connection would hold a closing server open.
-function stopKeepingAlive(http) {
+function stopAccepting(http) {
+  http.close();
+  // A kept-alive connection would hold a closing server open.
   http.prependListener('request', (req, res) =>
     res.setHeader('Connection', 'close'),
   );
@@ -49,7 +50,7 @@ await runEntry(async resources => {
     } else {
       log.info({signal}, 'stopping');
     }
-    stopKeepingAlive(http);
+    stopAccepting(http);
     await server.close();
   });
   log.info({host: settings.host, port: http.address().port}, 'listening');

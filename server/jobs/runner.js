@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
-import {run, runOnce} from 'graphile-worker';
+import {runOnce} from 'graphile-worker';
 import {describeError} from '../log.js';
+import {startLane} from './lane.js';
 import {queueOptions} from './queue.js';
 
 // A killed process leaves its jobs locked, by default for four hours. Locks
@@ -34,21 +35,22 @@ export function createJobs(ctx, {tasks, slowTasks, sweeps}) {
   }
 
   const options = {...queueOptions(ctx), concurrency: 4, crontab: '# none'};
-  let runners = [];
+  let lanes = [];
 
   return {
     sweep,
 
     // Tasks that wait on another server get their own lane, and hold up no other.
     async start() {
-      runners = await Promise.all([
-        run({
-          ...options,
-          taskList: bind({...tasks, sweep}),
-          crontab: '* * * * * sweep ?max=1',
-        }),
-        run({...options, taskList: bind(slowTasks)}),
-      ]);
+      lanes = await Promise.all(
+        [
+          {
+            taskList: bind({...tasks, sweep}),
+            crontab: '* * * * * sweep ?max=1',
+          },
+          {taskList: bind(slowTasks)},
+        ].map(lane => startLane({...options, ...lane}, ctx.log)),
+      );
     },
 
     drain: () =>
@@ -58,6 +60,6 @@ export function createJobs(ctx, {tasks, slowTasks, sweeps}) {
         taskList: bind({...tasks, ...slowTasks}),
       }),
 
-    stop: () => Promise.all(runners.splice(0).map(runner => runner.stop())),
+    stop: () => Promise.all(lanes.splice(0).map(lane => lane.stop())),
   };
 }

@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import {EventEmitter, once} from 'node:events';
+import {test} from 'node:test';
+import {startLane} from '../../server/jobs/lane.js';
+import {queueJob, queueOptions} from '../../server/jobs/queue.js';
+import {worldForFile} from '../support/world-for-file.js';
+
+const {ctx} = await worldForFile();
+
+test(
+  'a job whose result can’t be saved ends neither the process nor its lane',
+  {timeout: 60_000},
+  async t => {
+    const events = new EventEmitter();
+    const renameQueue = (from, to) =>
+      ctx.db.$client.query(`alter schema ${from} rename to ${to}`);
+    const taskList = {
+      loseQueue: () => renameQueue('graphile_worker', 'away').then(() => {}),
+      echo: async payload => events.emit('echo', payload),
+    };
+    const lane = await startLane(
+      {...queueOptions(ctx), crontab: '# none', events, taskList},
+      ctx.log,
+    );
+    t.after(() => lane.stop());
+
+    const stopped = once(events, 'stop');
+    await queueJob(ctx.db, 'loseQueue', {});
+    await stopped;
+    await renameQueue('away', 'graphile_worker');
+
+    const echoed = once(events, 'echo');
+    await queueJob(ctx.db, 'echo', {word: 'back'});
+    assert.deepEqual(await echoed, [{word: 'back'}]);
+  },
+);
