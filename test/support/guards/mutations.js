@@ -76,7 +76,7 @@ function edgesFor({value, schema = {}}) {
     return NUMBERS;
   }
   return (
-    schema.enum ??
+    schema.enum?.slice(0, 7) ??
     (typeof value === 'string' || /maxLength/.test(described) ? TEXTS : [])
   );
 }

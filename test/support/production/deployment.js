@@ -49,6 +49,8 @@ async function watchServer(child) {
         lines.push(line);
         if (line.includes('"msg":"listening"')) {
           resolve(JSON.parse(line).port);
+        } else if (line.startsWith('{"level":60')) {
+          console.error(line);
         }
       });
     }
