@@ -25,6 +25,7 @@ export function composeServer({createPush, ...handed}) {
   const jobs = createJobs(ctx, {
     tasks: merged('tasks'),
     slowTasks: merged('slowTasks'),
+    longTasks: merged('longTasks'),
     sweeps: listed('sweeps'),
   });
 

@@ -20,7 +20,7 @@ import {support} from './features/support/index.js';
 import {workflows} from './workflows/index.js';
 
 // A feature imports only those above it. Each may bring routes, tasks,
-// slowTasks, sweeps, socket rooms, photoRules and noticeMail.
+// slowTasks, longTasks, sweeps, socket rooms, photoRules and noticeMail.
 export const FEATURES = [
   accounts,
   media,

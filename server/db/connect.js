@@ -1,3 +1,4 @@
+import {DrizzleQueryError} from 'drizzle-orm';
 import {drizzle} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
@@ -28,6 +29,20 @@ export function connectDatabase(connectionString, log, {poolSize = 16} = {}) {
   pool.on('error', noteLoss);
   pool.on('connect', client => client.on('error', noteLoss));
   return wrap(pool);
+}
+
+// The driver gives its own connection errors no code.
+const LOST_CONNECTION =
+  /^(timeout exceeded when trying to connect|Connection terminated|Client has encountered a connection error)/;
+
+export function isDatabaseUnreachable(error) {
+  const isFromQuery = error instanceof DrizzleQueryError;
+  const {severity, message, syscall} = isFromQuery ? error.cause : error;
+  return (
+    severity === 'FATAL' ||
+    LOST_CONNECTION.test(message) ||
+    (isFromQuery && Boolean(syscall))
+  );
 }
 
 const wrappedClients = new WeakMap();

@@ -44,7 +44,7 @@ export const id = z.guid().toLowerCase();
 export const day = z.string().refine(isDay).meta({format: 'date'});
 
 export const instant = z.iso
-  .datetime({offset: true})
+  .datetime({offset: true, abort: true})
   .refine(text => isDay(text.slice(0, 10)))
   .transform(text => new Date(text));
 

@@ -1,4 +1,5 @@
 import {STATUS_CODES} from 'node:http';
+import {isDatabaseUnreachable} from '../db/connect.js';
 
 // `code` is stable, and the app translates it.
 export class Problem extends Error {
@@ -41,14 +42,16 @@ function asProblem(error) {
       error.status === 413 ? 'too_large' : 'bad_request',
     );
   }
-  return new Problem(500, 'server_error');
+  return isDatabaseUnreachable(error)
+    ? new Problem(503, 'database_unreachable')
+    : new Problem(500, 'server_error');
 }
 
 // Express knows an error handler by its four parameters.
 // eslint-disable-next-line no-unused-vars
 export const answerWithProblem = log => (error, req, res, next) => {
   const {status, code, details} = asProblem(error);
-  if (status === 500) {
+  if (status >= 500 && !(error instanceof Problem)) {
     log.error({err: error, requestId: req.id}, 'request failed');
   }
   // Express's own handler would print the error unfiltered.

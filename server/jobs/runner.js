@@ -11,7 +11,7 @@ const releaseAbandonedJobs = ({db}) =>
     select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
     from graphile_worker.jobs where locked_at < now() - interval '5 minutes'`);
 
-export function createJobs(ctx, {tasks, slowTasks, sweeps}) {
+export function createJobs(ctx, {tasks, slowTasks, longTasks, sweeps}) {
   // The queue stores and logs what a task throws, so query values are left out.
   const bind = list =>
     Object.fromEntries(
@@ -40,7 +40,8 @@ export function createJobs(ctx, {tasks, slowTasks, sweeps}) {
   return {
     sweep,
 
-    // Tasks that wait on another server get their own lane, and hold up no other.
+    // Slow tasks wait on another server for seconds, and long ones for minutes.
+    // Each kind has its own lane, and holds up no other.
     async start() {
       lanes = await Promise.all(
         [
@@ -49,6 +50,7 @@ export function createJobs(ctx, {tasks, slowTasks, sweeps}) {
             crontab: '* * * * * sweep ?max=1',
           },
           {taskList: bind(slowTasks)},
+          {taskList: bind(longTasks)},
         ].map(lane => startLane({...options, ...lane}, ctx.log)),
       );
     },
@@ -57,7 +59,7 @@ export function createJobs(ctx, {tasks, slowTasks, sweeps}) {
       runOnce({
         ...options,
         concurrency: 1,
-        taskList: bind({...tasks, ...slowTasks}),
+        taskList: bind({...tasks, ...slowTasks, ...longTasks}),
       }),
 
     stop: () => Promise.all(lanes.splice(0).map(lane => lane.stop())),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
+import {assertInvalid} from '../support/client.js';
 import {
   edgeMutations,
   mutate,
@@ -12,7 +13,7 @@ import {isWrite, setStage} from '../support/guards/stage.js';
 const SEED = 2027;
 const RUNS_A_ROUTE = 15;
 
-const {world, requests, send} = await setStage();
+const {world, scene, requests, send} = await setStage();
 const snapshot = await takeSnapshot(world.ctx.db);
 const realIds = [...new Set(requests.flatMap(({params}) => params?.id ?? []))];
 
@@ -67,6 +68,13 @@ test('no wrong type, and no id of the wrong kind of thing, causes a 500', async 
     }
   }
   assert.deepEqual(failed, []);
+});
+
+test('a time that is no time is named once', async () => {
+  await assertInvalid(
+    scene.customer.post('/notices/read', {upTo: 'soon'}),
+    'upTo',
+  );
 });
 
 test('no cut or scrambled upload causes a 500', async () => {

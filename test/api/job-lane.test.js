@@ -3,6 +3,7 @@ import {EventEmitter, once} from 'node:events';
 import {test} from 'node:test';
 import {startLane} from '../../server/jobs/lane.js';
 import {queueJob, queueOptions} from '../../server/jobs/queue.js';
+import {createJobs} from '../../server/jobs/runner.js';
 import {worldForFile} from '../support/world-for-file.js';
 
 const {ctx} = await worldForFile();
@@ -32,5 +33,25 @@ test(
     const echoed = once(events, 'echo');
     await queueJob(ctx.db, 'echo', {word: 'back'});
     assert.deepEqual(await echoed, [{word: 'back'}]);
+  },
+);
+
+test(
+  'long tasks that fill their lane hold up no slow one',
+  {timeout: 60_000},
+  async t => {
+    const events = new EventEmitter();
+    const mailed = once(events, 'mail');
+    const jobs = createJobs(ctx, {
+      sweeps: [],
+      slowTasks: {mail: async (_, payload) => events.emit('mail', payload)},
+      longTasks: {draw: () => mailed.then(() => {})},
+    });
+    for (const task of [...Array(8).fill('draw'), 'mail']) {
+      await queueJob(ctx.db, task, {task});
+    }
+    await jobs.start();
+    t.after(() => jobs.stop());
+    assert.deepEqual(await mailed, [{task: 'mail'}]);
   },
 );

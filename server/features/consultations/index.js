@@ -10,6 +10,6 @@ export const consultations = {
   rooms: {
     consultation: ({db}, user, id) => enterAs(IN_THE_THREAD, db, user, id),
   },
-  slowTasks: {generatePreview},
+  longTasks: {generatePreview},
   sweeps: [failStalledPreviews, sweepReferences],
 };

@@ -121,7 +121,7 @@ async function addVisits({make, at, ctx}, {customer, designer}) {
   };
 }
 
-async function addConsultations({at}, {customer, designer}) {
+async function addConsultations({at}, {customer, designer}, {work}) {
   const ask = more =>
     idOf(
       customer.post('/consultations', {
@@ -149,7 +149,10 @@ async function addConsultations({at}, {customer, designer}) {
   await customer.post(`/answers/${answer}/messages`, {text: PRIVATE});
   const advice = await ask({question: 'How short can I go?', isPublic: true});
   await designer.post(`/consultations/${advice}/answers`, {text: 'Very'});
-  const unanswered = await ask();
+  const lookbookItemId = await idOf(
+    customer.put(`/lookbook/${randomUUID()}`, {portfolioItemId: work}),
+  );
+  const unanswered = await ask({reference: {lookbookItemId}});
   await ask({question: 'Who cuts curls dry?', designerId: null});
   const {url} = await customer.get(`/media/${threadPhoto}/link`);
   const signedLink = Object.fromEntries(new URLSearchParams(url.split('?')[1]));
@@ -250,14 +253,15 @@ async function addNewcomers({stranger, mailbox, ctx}) {
 
 export async function setScene(world) {
   const people = await addPeople(world);
+  const belongings = await addBelongings(world, people);
   return {
     at: world.at,
     day: world.day,
     stranger: world.stranger,
     ...people,
-    ...(await addBelongings(world, people)),
+    ...belongings,
     ...(await addVisits(world, people)),
-    ...(await addConsultations(world, people)),
+    ...(await addConsultations(world, people, belongings)),
     ...(await addNewcomers(world)),
   };
 }
