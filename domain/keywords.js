@@ -13,7 +13,7 @@ const KNOWN_WORD = new RegExp(
   `(${[...STANDARD_SPELLING.keys()].sort((a, b) => b.length - a.length).join('|')})`,
 );
 
-const isKorean = word => /^[가-힣]/.test(word);
+export const isKorean = word => /^[가-힣]/.test(word);
 
 // Between syllables, a Korean keyboard shows a lone letter: 염, 염ㅅ, 염색.
 const LONE_LETTERS = /[\u1100-\u11ff]/g;

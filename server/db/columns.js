@@ -30,13 +30,6 @@ export const hairTraits = () =>
 export const oneOf = (name, column, values) =>
   check(name, sql`${column} in ${values}`.inlineParams());
 
-// Written from a list of keywords, which hold only letters and digits. No text
-// search parser is involved, so it works alike under every database locale.
-export const keywordSet = customType({
-  dataType: () => 'tsvector',
-  toDriver: keywords => keywords.join(' '),
-});
-
 export const pointInSpace = customType({
   dataType: () => 'cube',
   toDriver: point => `(${point})`,

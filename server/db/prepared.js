@@ -2,6 +2,10 @@ import {sql} from 'drizzle-orm';
 
 export const given = sql.placeholder;
 
+// A list of ids as rows. The subquery hides the list's length, or PostgreSQL
+// would plan the query afresh for each short one.
+export const eachId = ids => sql`unnest((select ${ids}::uuid[]))`;
+
 let statementCount = 0;
 
 // Builds a query once for each shape (the filters and order that it uses).
@@ -20,6 +24,16 @@ export function prepared(build, {replan = false} = {}) {
     }
     return byShape.get(key).execute(values);
   };
+}
+
+// For a query of one shape, written as a function of the database and its values.
+// It is built once, with a placeholder for each value.
+export function preparedQuery(build) {
+  const placeholders = Array.from({length: build.length - 1}, (_, index) =>
+    given(String(index)),
+  );
+  const run = prepared(db => build(db, ...placeholders));
+  return (db, ...values) => run(db, values);
 }
 
 // Asks several questions, each a subquery, in one trip to the database.

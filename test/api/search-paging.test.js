@@ -74,6 +74,7 @@ async function copyDesigner({id}, count) {
     ['users', 'id'],
     ['designer_profiles', 'user_id'],
     ['listings', 'id'],
+    ['listing_cards', 'id'],
   ]) {
     const [rows, column] = [table, key].map(name => sql.identifier(name));
     await world.ctx.db.execute(sql`

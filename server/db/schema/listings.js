@@ -1,4 +1,5 @@
 import {SERVICE_TYPES} from '@gyeol/domain/hair';
+import {toSnakeCase} from 'drizzle-orm/casing';
 import {
   doublePrecision,
   index,
@@ -7,12 +8,26 @@ import {
   pgTable,
   text,
 } from 'drizzle-orm/pg-core';
-import {belongsTo, keywordSet, pointInSpace} from '../columns.js';
+import {belongsTo, pointInSpace} from '../columns.js';
+import {keywordText, piecesOfKeywords} from '../keyword-text.js';
 import {designerProfiles} from './designers.js';
 
 export const PRICE_KINDS = ['any', ...SERVICE_TYPES];
 
-// One row for each designer who can be found, holding all that search needs.
+const PRICES = PRICE_KINDS.map(kind => `${kind}Price`);
+const FILTERS = ['regionCode', 'lat', 'lng', 'rank', ...PRICES, 'point'];
+
+// Every filter follows the sort order, so a search passes over those who do not
+// match without reading their rows.
+function searchIndex(table, ...order) {
+  const names = [...new Set([...order, 'id', ...FILTERS])];
+  return index(`listings_by_${toSnakeCase(order[0])}`).on(
+    ...names.map(name => table[name]),
+  );
+}
+
+// One row for each designer who can be found, holding what search filters and
+// sorts on. It is kept narrow, so that the whole table stays in memory.
 export const listings = pgTable(
   'listings',
   {
@@ -21,19 +36,24 @@ export const listings = pgTable(
     rank: integer().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
-    ...Object.fromEntries(PRICE_KINDS.map(kind => [`${kind}Price`, integer()])),
+    ...Object.fromEntries(PRICES.map(name => [name, integer()])),
     regionCode: text().notNull(),
     point: pointInSpace().notNull(),
-    keywords: keywordSet().notNull(),
-    card: json().notNull(),
+    keywords: keywordText().notNull(),
   },
   table => [
-    ...['rank', ...PRICE_KINDS.map(kind => `${kind}Price`)].flatMap(order => [
-      index().on(table[order], table.id),
-      index().on(table.regionCode, table[order], table.id),
-    ]),
-    index().on(table.lat, table.lng),
-    index().using('gist', table.point),
-    index().using('gin', table.keywords).with({fastupdate: 'off'}),
+    ...['rank', ...PRICES].map(order => searchIndex(table, order)),
+    searchIndex(table, 'regionCode', 'rank'),
+    searchIndex(table, 'lat', 'lng'),
+    index('listings_by_distance').using('gist', table.point, table.regionCode),
+    index('listings_by_keyword')
+      .using('gin', piecesOfKeywords)
+      .with({fastupdate: 'off'}),
   ],
 );
+
+// What a result shows.
+export const listingCards = pgTable('listing_cards', {
+  id: belongsTo(() => listings.id).primaryKey(),
+  card: json().notNull(),
+});

@@ -4,11 +4,11 @@ import {
   hairTraits,
   id,
   instant,
-  keywordSet,
   listOf,
   moderation,
   optionalText,
 } from '../columns.js';
+import {keywordText} from '../keyword-text.js';
 import {designerProfiles, services} from './designers.js';
 
 export const portfolioItems = pgTable(
@@ -24,7 +24,7 @@ export const portfolioItems = pgTable(
     beforePhotoId: uuid(),
     styleTags: listOf(text()),
     ...hairTraits(),
-    keywords: keywordSet().notNull(),
+    keywords: keywordText().notNull(),
     position: integer().notNull(),
     // Set only by a customer's consent: it is what "Verified visit" means.
     verifiedBookingId: uuid().unique('portfolio_items_one_a_visit'),

@@ -5,7 +5,7 @@ import {TYPE_NAMES} from '@gyeol/domain/style-terms';
 import {and, eq, getTableColumns} from 'drizzle-orm';
 import {users} from '../../db/schema/accounts.js';
 import {designerProfiles} from '../../db/schema/designers.js';
-import {PRICE_KINDS, listings} from '../../db/schema/listings.js';
+import {PRICE_KINDS, listingCards, listings} from '../../db/schema/listings.js';
 import {portfolioItems} from '../../db/schema/portfolio.js';
 import {isShown, isVisibleDesigner} from '../../db/visibility.js';
 import {lockDesigner} from './lock-designer.js';
@@ -69,6 +69,9 @@ export function buildListing(profile, menu, works) {
   };
 }
 
+const save = (tx, table, row) =>
+  tx.insert(table).values(row).onConflictDoUpdate({target: table.id, set: row});
+
 // Call it in the transaction of any change to what search shows or filters on.
 export async function refreshListing(tx, designerId) {
   await lockDesigner(tx, designerId);
@@ -102,11 +105,9 @@ export async function refreshListing(tx, designerId) {
         isShown(portfolioItems.moderation),
       ),
     );
-  const listing = buildListing(profile, menu, works);
-  await tx
-    .insert(listings)
-    .values(listing)
-    .onConflictDoUpdate({target: listings.id, set: listing});
+  const {card, ...listing} = buildListing(profile, menu, works);
+  await save(tx, listings, listing);
+  await save(tx, listingCards, {id: designerId, card});
 }
 
 // For a change to an account, which may or may not be a designer's.

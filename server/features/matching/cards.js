@@ -3,20 +3,21 @@ import {firstFreeTime} from '@gyeol/domain/free-time';
 import {SERVICE_TYPES} from '@gyeol/domain/hair';
 import {publicPhotoUrl} from '@gyeol/domain/photos';
 import {WORKS_ON_A_CARD} from '@gyeol/domain/search';
-import {sql} from 'drizzle-orm';
-import {given, prepared} from '../../db/prepared.js';
+import {and, or, sql} from 'drizzle-orm';
+import {eachId, given, prepared} from '../../db/prepared.js';
 import {portfolioItems} from '../../db/schema/portfolio.js';
 import {isShown} from '../../db/visibility.js';
 import {diaryOf, diaryValues} from '../schedule/diary.js';
 import {findNextFreeTimes, nearDays} from '../schedule/free-times.js';
 import {readCriteria} from './criteria.js';
+import {hasEachWord} from './words.js';
 
-const matchingFirst = ({hasWords, hasType}) =>
+const matchingFirst = shape =>
   sql.join(
     [
-      hasWords &&
-        sql`keywords @@ ${given('allWords')}::tsquery desc, keywords @@ ${given('anyWord')}::tsquery desc`,
-      hasType && sql`type = ${given('type')} desc`,
+      shape.wordCount > 0 && sql`${and(...hasEachWord(shape))} desc`,
+      shape.wordCount > 1 && sql`${or(...hasEachWord(shape))} desc`,
+      shape.hasType && sql`type = ${given('type')} desc`,
       sql`position`,
     ].filter(Boolean),
     sql`, `,
@@ -26,7 +27,7 @@ const read = prepared((db, shape) =>
   db
     .select({
       id: sql`wanted.id`,
-      card: sql`(select card from listings where id = wanted.id)`,
+      card: sql`(select card from listing_cards where id = wanted.id)`,
       diary: diaryOf(sql`wanted.id`),
       works: sql`to_json(array(
         select array[id::text, title, photo_ids[1]::text] from portfolio_items
@@ -34,7 +35,7 @@ const read = prepared((db, shape) =>
         order by ${matchingFirst(shape)} limit ${sql.raw(String(WORKS_ON_A_CARD))}))`,
     })
     .from(
-      sql`unnest(${given('designerIds')}::uuid[]) with ordinality as wanted (id, place)`,
+      sql`${eachId(given('designerIds'))} with ordinality as wanted (id, place)`,
     )
     .orderBy(sql`place`),
 );
@@ -79,7 +80,7 @@ export async function readCards(
     await read(
       db,
       {...values, designerIds, ...diaryValues(days)},
-      {hasWords: shape.hasWords, hasType: Boolean(type)},
+      {wordCount: shape.wordCount, hasType: Boolean(type)},
     )
   ).filter(({card}) => card);
 

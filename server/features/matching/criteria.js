@@ -3,10 +3,7 @@ import {boxAround, pointOf, straightLineFor} from '@gyeol/domain/distance';
 import {queryWords} from '@gyeol/domain/keywords';
 import {regionOf} from '@gyeol/domain/regions';
 import {NEARBY_KM} from '@gyeol/domain/search';
-
-// Query words hold only letters and digits, so none can act as an operator.
-const beginningWith = (words, joiner) =>
-  words.map(word => `${word}:*`).join(joiner);
+import {wordValues} from './words.js';
 
 function areaOf(region, position) {
   if (region) {
@@ -26,7 +23,7 @@ export function readCriteria({
   date,
   sort = 'rating',
 }) {
-  const words = queryWords(q ?? '');
+  const words = q ? queryWords(q) : [];
   const region = regionOf(regionCode);
   const position = lat === undefined ? undefined : {lat, lng};
   const origin = position ?? region;
@@ -40,7 +37,7 @@ export function readCriteria({
       sort,
       priceKind: type ?? 'any',
       area: areaOf(region, position),
-      hasWords: words.length > 0,
+      wordCount: words.length,
       hasMin: Number.isInteger(priceMin),
       hasMax: Number.isInteger(priceMax),
     },
@@ -48,13 +45,12 @@ export function readCriteria({
       type: type ?? null,
       priceMin,
       priceMax,
-      allWords: beginningWith(words, ' & '),
-      anyWord: beginningWith(words, ' | '),
       firstDistrict: region?.districtCodes[0],
       lastDistrict: region?.districtCodes.at(-1),
       point: origin && `(${pointOf(origin)})`,
       reach: straightLineFor(NEARBY_KM),
       ...(position && boxAround(position, NEARBY_KM)),
+      ...wordValues(words),
     },
   };
 }

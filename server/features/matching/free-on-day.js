@@ -5,7 +5,7 @@ import {
 } from '@gyeol/domain/free-time';
 import {after, dayOf} from '@gyeol/domain/korean-time';
 import {sql} from 'drizzle-orm';
-import {given, prepared} from '../../db/prepared.js';
+import {eachId, given, prepared} from '../../db/prepared.js';
 import {diaryOf, diaryValues} from '../schedule/diary.js';
 import {shortlist} from './shortlist.js';
 
@@ -17,9 +17,9 @@ const readDays = prepared(db =>
     .select({
       id: sql`wanted.id`,
       diary: diaryOf(sql`wanted.id`),
-      minutes: sql`(select (card -> 'offers' -> ${given('priceKind')}::text ->> 'durationMin')::int from listings where id = wanted.id)`,
+      minutes: sql`(select (card -> 'offers' -> ${given('priceKind')}::text ->> 'durationMin')::int from listing_cards where id = wanted.id)`,
     })
-    .from(sql`unnest(${given('designerIds')}::uuid[]) as wanted (id)`),
+    .from(sql`${eachId(given('designerIds'))} as wanted (id)`),
 );
 
 async function keepFree(db, keys, {date, shape}, now) {

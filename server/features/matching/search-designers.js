@@ -25,7 +25,7 @@ async function findMatches(ctx, criteria, {cursor, limit}) {
   const {keys, count} = await shortlist(ctx.db, criteria, {
     cursor,
     size: limit + 1,
-    isCounted: !cursor,
+    countTo: cursor ? 0 : MOST_COUNTED + 1,
   });
   return {
     keys,

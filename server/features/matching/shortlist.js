@@ -1,7 +1,8 @@
-import {MOST_COUNTED} from '@gyeol/domain/search';
 import {and, between, eq, gte, isNotNull, lte, sql} from 'drizzle-orm';
+import {piecesOfKeywords} from '../../db/keyword-text.js';
 import {given, prepared} from '../../db/prepared.js';
 import {listings} from '../../db/schema/listings.js';
+import {areWordsRare, hasEachWord} from './words.js';
 
 const distance = sql`(${listings.point} <-> ${given('point')}::cube)`;
 
@@ -38,10 +39,13 @@ const matches = shape =>
       isNotNull(priceOf(shape)),
       shape.hasMin && gte(priceOf(shape), given('priceMin')),
       shape.hasMax && lte(priceOf(shape), given('priceMax')),
-      shape.hasWords &&
-        sql`${listings.keywords} @@ ${given('allWords')}::tsquery`,
+      ...hasEachWord(shape),
     ].filter(Boolean),
   );
+
+// "offset 0" keeps other filters out, so that only the keyword index can serve it.
+const narrowedByWords = sql`(
+  select * from listings where ${piecesOfKeywords} @> ${given('pieces')}::text[] offset 0) as listings`;
 
 function inOrder(shape) {
   const key = {rating: listings.rank, price: priceOf(shape), distance}[
@@ -50,40 +54,40 @@ function inOrder(shape) {
   const isBeyondCursor = shape.hasCursor
     ? sql`and (${key}, id) > (${given('afterKey')}, ${given('afterId')})`
     : sql.empty();
-  const rows = sql`select id, ${key} as key from listings where ${matches(shape)} ${isBeyondCursor}`;
+  const rows = sql`select id, ${key} as key from ${shape.isRare ? narrowedByWords : listings}
+    where ${matches(shape)} ${isBeyondCursor}`;
   // The distance index cannot break ties by id, so all that tie are fetched.
   return shape.sort === 'distance'
-    ? sql`${rows} order by key fetch first (${given('size')}) rows with ties`
-    : sql`${rows} order by key, id limit ${given('size')}`;
+    ? sql`${rows} order by key fetch first (${given('most')}) rows with ties`
+    : sql`${rows} order by key, id limit ${given('most')}`;
 }
 
 // How many designers a filter keeps varies a thousandfold, so no one plan fits.
 const read = prepared(
   (db, shape) =>
     db
-      .select({
-        keys: sql`coalesce(json_agg(json_build_array(key, id) order by key, id), '[]')`,
-        count: shape.isCounted
-          ? sql`case when count(*) < ${given('size')} then count(*)::int else (
-              select count(*)::int
-              from (select from listings where ${matches(shape)} limit ${MOST_COUNTED + 1}) as counted) end`
-          : sql`null`,
-      })
-      .from(sql`(${inOrder(shape)}) as shortlist`),
+      .select({key: sql`key`, id: sql`id`, count: sql`count(*) over ()::int`})
+      .from(sql`(${inOrder(shape)}) as shortlist`)
+      .orderBy(sql`key, id`)
+      .limit(given('size')),
   {replan: true},
 );
 
-// Gives up to `size` [sort key, id] pairs after the cursor and, if asked, a capped count.
-export async function shortlist(
-  db,
-  {shape, values},
-  {cursor, size, isCounted},
-) {
+// Gives up to `size` [sort key, id] pairs after the cursor, and counts on until
+// it has reached `countTo`.
+export async function shortlist(db, criteria, {cursor, size, countTo = 0}) {
   const [afterKey, afterId] = cursor ?? [];
-  const [{keys, count}] = await read(
+  const isRare = await areWordsRare(db, criteria);
+  const rows = await read(
     db,
-    {...values, afterKey, afterId, size},
-    {...shape, isCounted, hasCursor: Boolean(cursor)},
+    {
+      ...criteria.values,
+      afterKey,
+      afterId,
+      size,
+      most: Math.max(size, countTo),
+    },
+    {...criteria.shape, isRare, hasCursor: Boolean(cursor)},
   );
-  return {keys: keys.slice(0, size), count};
+  return {keys: rows.map(({key, id}) => [key, id]), count: rows[0]?.count ?? 0};
 }
