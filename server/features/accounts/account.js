@@ -1,23 +1,25 @@
 import {publicPhotoUrl} from '@gyeol/domain/photos';
 import {eq, getTableColumns} from 'drizzle-orm';
-import {given, prepared} from '../../db/prepared.js';
+import {given, prepared, preparedQuery} from '../../db/prepared.js';
 import {users} from '../../db/schema/accounts.js';
 import {designerProfiles} from '../../db/schema/designers.js';
 import {checkAccess} from '../../http/access.js';
 import {found} from '../../http/problems.js';
 
+const readRow = preparedQuery((db, userId) =>
+  db
+    .select({
+      ...getTableColumns(users),
+      verificationStatus: designerProfiles.verificationStatus,
+      photoId: designerProfiles.photoId,
+    })
+    .from(users)
+    .leftJoin(designerProfiles, eq(designerProfiles.userId, users.id))
+    .where(eq(users.id, userId)),
+);
+
 export async function readAccount(db, userId) {
-  const {photoId, ...account} = found(
-    await db
-      .select({
-        ...getTableColumns(users),
-        verificationStatus: designerProfiles.verificationStatus,
-        photoId: designerProfiles.photoId,
-      })
-      .from(users)
-      .leftJoin(designerProfiles, eq(designerProfiles.userId, users.id))
-      .where(eq(users.id, userId)),
-  );
+  const {photoId, ...account} = found(await readRow(db, userId));
   return {
     ...account,
     verificationId: undefined,

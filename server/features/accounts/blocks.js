@@ -1,5 +1,5 @@
 import {and, desc, eq, ne, sql} from 'drizzle-orm';
-import {given, preparedRow} from '../../db/prepared.js';
+import {given, preparedQuery, preparedRow} from '../../db/prepared.js';
 import {users} from '../../db/schema/accounts.js';
 import {blocks} from '../../db/schema/blocks.js';
 import {found} from '../../http/problems.js';
@@ -40,8 +40,8 @@ export const unblockPerson = ({db}, user, blockedId) =>
     .delete(blocks)
     .where(and(eq(blocks.blockerId, user.id), eq(blocks.blockedId, blockedId)));
 
-export async function listBlocked({db}, user) {
-  const items = await db
+const readBlocked = preparedQuery((db, userId) =>
+  db
     .select({
       id: users.id,
       displayName: users.displayName,
@@ -50,7 +50,11 @@ export async function listBlocked({db}, user) {
     })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
-    .where(eq(blocks.blockerId, user.id))
-    .orderBy(desc(blocks.createdAt));
-  return {items, nextCursor: null};
-}
+    .where(eq(blocks.blockerId, userId))
+    .orderBy(desc(blocks.createdAt)),
+);
+
+export const listBlocked = async ({db}, user) => ({
+  items: await readBlocked(db, user.id),
+  nextCursor: null,
+});

@@ -1,5 +1,6 @@
 import {isLive} from '@gyeol/domain/booking';
-import {and, eq, gt, or} from 'drizzle-orm';
+import {and, count, eq, gt, or} from 'drizzle-orm';
+import {preparedQuery} from '../../db/prepared.js';
 import {bookings, isLiveBooking} from '../../db/schema/bookings.js';
 import {lockBooking, takeStep} from './take-step.js';
 
@@ -10,8 +11,12 @@ const isLiveFor = (userId, startingAfter) =>
     startingAfter && gt(bookings.startsAt, startingAfter),
   );
 
-export const countFutureBookings = (db, now, userId) =>
-  db.$count(bookings, isLiveFor(userId, now));
+const countLive = preparedQuery((db, userId, now) =>
+  db.select({count: count()}).from(bookings).where(isLiveFor(userId, now)),
+);
+
+export const countFutureBookings = async (db, now, userId) =>
+  (await countLive(db, userId, now))[0].count;
 
 export async function annulBookings(tx, now, userId, {startingAfter} = {}) {
   // In the designers' order, so that two of these cannot deadlock.

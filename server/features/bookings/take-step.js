@@ -1,6 +1,7 @@
 import {TRANSITIONS, isLive, refusalOf} from '@gyeol/domain/booking';
 import {DAY, HOUR, after, before} from '@gyeol/domain/korean-time';
 import {and, eq} from 'drizzle-orm';
+import {preparedQuery} from '../../db/prepared.js';
 import {bookings} from '../../db/schema/bookings.js';
 import {explainViolations} from '../../db/violations.js';
 import {conflict, forbidden, found} from '../../http/problems.js';
@@ -21,8 +22,12 @@ const NOTICE_OF = {
   noShow: 'booking_no_show',
 };
 
+const readRow = preparedQuery((db, id) =>
+  db.select().from(bookings).where(eq(bookings.id, id)),
+);
+
 export const readBookingRow = async (db, bookingId) =>
-  found(await db.select().from(bookings).where(eq(bookings.id, bookingId)));
+  found(await readRow(db, bookingId));
 
 // Gives the booking as it stands once its designer's lock is ours.
 export async function lockBooking(tx, bookingId) {

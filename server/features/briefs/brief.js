@@ -2,7 +2,9 @@
 import {recentChemicalWork, sharingRefusalOf} from '@gyeol/domain/hair-profile';
 import {instantAt} from '@gyeol/domain/korean-time';
 import {END_OF_DAY} from '@gyeol/domain/schedule';
-import {and, eq, getTableColumns, gte, lt, sql} from 'drizzle-orm';
+import {and, eq, gte, lt, sql} from 'drizzle-orm';
+import {pick} from '../../db/columns.js';
+import {preparedQuery} from '../../db/prepared.js';
 import {bookings} from '../../db/schema/bookings.js';
 import {hairRecords} from '../../db/schema/hair-records.js';
 import {forbidden, found} from '../../http/problems.js';
@@ -30,8 +32,7 @@ export async function readBrief(ctx, designer, bookingId) {
     readAllergies(ctx, customerId),
     readPastVisits(
       db,
-      customerId,
-      recordsShared ? undefined : eq(hairRecords.designerId, designer.id),
+      recordsShared ? {customerId} : {customerId, designerId: designer.id},
     ),
   ]);
   return {
@@ -49,12 +50,10 @@ export async function readBrief(ctx, designer, bookingId) {
   };
 }
 
-// The flags on a designer's day. They come from the profile, so each counts as a look.
-export async function listCautions({db, clock}, designer, date) {
-  const now = clock.now();
-  const visits = await db
+const readVisitsBetween = preparedQuery((db, designerId, from, to) =>
+  db
     .select({
-      ...getTableColumns(bookings),
+      ...pick(bookings, 'id status profileShared endsAt'),
       hasAllergyNote: sql`exists (select from allergy_notes where user_id = bookings.customer_id)`,
       bleaches: sql`(
         select coalesce(json_agg(json_build_object('type', type, 'date', date)), '[]')
@@ -63,11 +62,22 @@ export async function listCautions({db, clock}, designer, date) {
     .from(bookings)
     .where(
       and(
-        eq(bookings.designerId, designer.id),
-        gte(bookings.startsAt, instantAt(date)),
-        lt(bookings.startsAt, instantAt(date, END_OF_DAY)),
+        eq(bookings.designerId, designerId),
+        gte(bookings.startsAt, from),
+        lt(bookings.startsAt, to),
       ),
-    );
+    ),
+);
+
+// The flags on a designer's day. They come from the profile, so each counts as a look.
+export async function listCautions({db, clock}, designer, date) {
+  const now = clock.now();
+  const visits = await readVisitsBetween(
+    db,
+    designer.id,
+    instantAt(date),
+    instantAt(date, END_OF_DAY),
+  );
   const items = visits
     .filter(visit => !sharingRefusalOf(visit, now))
     .map(({id, hasAllergyNote, bleaches}) => ({

@@ -3,7 +3,7 @@ import {regionOf} from '@gyeol/domain/regions';
 import {and, between, eq, ne, not, notBetween, or, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {pagedList} from '../../db/paged-list.js';
-import {given, preparedRow} from '../../db/prepared.js';
+import {given, preparedQuery, preparedRow} from '../../db/prepared.js';
 import {
   consultations,
   isInOpenList,
@@ -148,8 +148,9 @@ const readAdvicePage = pagedList(db => ({
 export const listAdvice = ({db}, page) =>
   readAdvicePage(db, {page, present: presentAdvice});
 
-export const findAdvice = (db, id) =>
-  selectAdvice(db).where(and(eq(consultations.id, id), isReadableAdvice));
+export const findAdvice = preparedQuery((db, id) =>
+  selectAdvice(db).where(and(eq(consultations.id, id), isReadableAdvice)),
+);
 
 export const readAdvice = async ({db}, id) =>
   presentAdvice(found(await findAdvice(db, id)));

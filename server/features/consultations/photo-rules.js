@@ -1,19 +1,26 @@
 import {and, eq, sql} from 'drizzle-orm';
+import {preparedQuery} from '../../db/prepared.js';
 import {answers} from '../../db/schema/consultations.js';
 import {isOpenReport, reports} from '../../db/schema/moderation.js';
 import {findStanding, seesOwnPhotos, seesReference} from './standing.js';
 
 // A moderator's own report opens no private photo to her.
+const readOthersReports = preparedQuery((db, userId, targetId) =>
+  db
+    .select({id: reports.id})
+    .from(reports)
+    .where(
+      and(
+        eq(reports.targetId, targetId),
+        isOpenReport,
+        sql`${reports.reporterId} is distinct from ${userId}`,
+      ),
+    ),
+);
+
 export const isReportedTo = async (db, user, targetId) =>
   user.role === 'admin' &&
-  (await db.$count(
-    reports,
-    and(
-      eq(reports.targetId, targetId),
-      isOpenReport,
-      sql`${reports.reporterId} is distinct from ${user.id}`,
-    ),
-  )) > 0;
+  (await readOthersReports(db, user.id, targetId)).length > 0;
 
 // Besides the customer, who owns all three kinds.
 export const photoRules = {

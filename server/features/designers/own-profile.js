@@ -1,6 +1,7 @@
 import {publicPhotoUrl} from '@gyeol/domain/photos';
 import {regionOf} from '@gyeol/domain/regions';
 import {eq, getTableColumns, sql} from 'drizzle-orm';
+import {preparedQuery} from '../../db/prepared.js';
 import {designerProfiles} from '../../db/schema/designers.js';
 import {found} from '../../http/problems.js';
 import {setPhotos} from '../media/attach-photos.js';
@@ -18,22 +19,25 @@ export const openProfile = (tx, {id, regionCode}) =>
     .insert(designerProfiles)
     .values({userId: id, regionCode, ...centreOf(regionCode)});
 
-export const readProfileRow = async (db, designerId, more) =>
-  found(
-    await db
-      .select({...getTableColumns(designerProfiles), ...more})
-      .from(designerProfiles)
-      .where(eq(designerProfiles.userId, designerId)),
-  );
+const selectProfile = (db, designerId, more) =>
+  db
+    .select({...getTableColumns(designerProfiles), ...more})
+    .from(designerProfiles)
+    .where(eq(designerProfiles.userId, designerId));
+
+export const readProfileRow = async (db, designerId) =>
+  found(await selectProfile(db, designerId));
+
+const readWithMenu = preparedQuery((db, id) =>
+  selectProfile(db, id, {
+    services: menuOf(id),
+    workCount: sql`(select count(*)::int from portfolio_items where designer_id = ${id})`,
+  }),
+);
 
 export async function readOwnProfile(ctx, {id}) {
-  const {photoId, licencePhotoId, ...profile} = await readProfileRow(
-    ctx.db,
-    id,
-    {
-      services: menuOf(id),
-      workCount: sql`(select count(*)::int from portfolio_items where designer_id = ${id})`,
-    },
+  const {photoId, licencePhotoId, ...profile} = found(
+    await readWithMenu(ctx.db, id),
   );
   return {
     ...profile,

@@ -1,14 +1,16 @@
 import {and, eq, ne} from 'drizzle-orm';
+import {preparedQuery} from '../../db/prepared.js';
 import {allergyNotes} from '../../db/schema/hair-profiles.js';
 import {invalid} from '../../http/problems.js';
 import {seal, unseal} from './allergy-cipher.js';
 
+const readNote = preparedQuery((db, userId) =>
+  db.select().from(allergyNotes).where(eq(allergyNotes.userId, userId)),
+);
+
 // A missing note is null: "not given", which is not the same as "none".
 export async function readAllergies({db, settings}, userId) {
-  const [row] = await db
-    .select()
-    .from(allergyNotes)
-    .where(eq(allergyNotes.userId, userId));
+  const [row] = await readNote(db, userId);
   return {
     text: row ? unseal(settings.allergyKeys, row) : null,
     updatedAt: row?.updatedAt ?? null,

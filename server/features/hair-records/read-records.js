@@ -1,8 +1,9 @@
 import {isAdult} from '@gyeol/domain/age';
 import {privatePhotoUrl} from '@gyeol/domain/photos';
 import {and, desc, eq, getTableColumns, lt, sql} from 'drizzle-orm';
+import {pick} from '../../db/columns.js';
 import {pagedList} from '../../db/paged-list.js';
-import {given} from '../../db/prepared.js';
+import {given, prepared, preparedQuery} from '../../db/prepared.js';
 import {users} from '../../db/schema/accounts.js';
 import {hairRecords, publications} from '../../db/schema/hair-records.js';
 import {found} from '../../http/problems.js';
@@ -104,27 +105,32 @@ export const listRecords = ({db}, customer, {type, ...page}) =>
     present: presentToCustomer,
   });
 
-export async function readPastVisits(db, customerId, condition) {
-  const rows = await selectRecords(db)
-    .where(and(eq(hairRecords.customerId, customerId), condition))
+const VISIT_FILTERS = {
+  customerId: eq(hairRecords.customerId, given('customerId')),
+  designerId: eq(hairRecords.designerId, given('designerId')),
+  before: lt(hairRecords.visitedAt, given('before')),
+};
+
+const readVisits = prepared((db, filters) =>
+  selectRecords(db)
+    .where(and(...filters.map(name => VISIT_FILTERS[name])))
     .orderBy(desc(hairRecords.visitedAt))
-    .limit(RECORDS_IN_A_BRIEF);
-  return rows.map(presentVisit);
-}
+    .limit(RECORDS_IN_A_BRIEF),
+);
+
+export const readPastVisits = async (db, filters) =>
+  (await readVisits(db, filters, Object.keys(filters))).map(presentVisit);
 
 // What "Same as last time" fills in: this designer's latest formula of each type.
 async function readLastTime(
   db,
   {customerId, designerId, visitedAt, serviceTypes},
 ) {
-  const earlier = await readPastVisits(
-    db,
+  const earlier = await readPastVisits(db, {
     customerId,
-    and(
-      eq(hairRecords.designerId, designerId),
-      lt(hairRecords.visitedAt, visitedAt),
-    ),
-  );
+    designerId,
+    before: visitedAt,
+  });
   const alike = earlier.filter(
     visit =>
       visit.detailedAt &&
@@ -143,13 +149,22 @@ async function readLastTime(
   return {formulas, productsUsed, notes, nextVisitWeeks};
 }
 
+const readCustomer = preparedQuery((db, id) =>
+  db
+    .select(pick(users, 'displayName birthDate'))
+    .from(users)
+    .where(eq(users.id, id)),
+);
+
 export const readCustomerOf = async (db, {customerId}) =>
-  found(await db.select().from(users).where(eq(users.id, customerId)));
+  found(await readCustomer(db, customerId));
+
+const readOne = preparedQuery((db, id) =>
+  selectRecords(db).where(eq(hairRecords.id, id)),
+);
 
 export async function readRecord({db}, user, recordId) {
-  const row = found(
-    await selectRecords(db).where(eq(hairRecords.id, recordId)),
-  );
+  const row = found(await readOne(db, recordId));
   if (sideOf(user, row) === 'customer') {
     return presentToCustomer(row);
   }

@@ -5,6 +5,7 @@ import {and, lte, not, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {inTransaction} from '../../db/connect.js';
 import {pagedList} from '../../db/paged-list.js';
+import {preparedQuery} from '../../db/prepared.js';
 import {isOpenReport, reports} from '../../db/schema/moderation.js';
 import {found} from '../../http/problems.js';
 import {isReportedTo} from '../consultations/photo-rules.js';
@@ -64,15 +65,23 @@ const presentContent = (
   ],
 });
 
-export async function readCase(ctx, moderator, target) {
-  const open = await ctx.db
+const readOpenReports = preparedQuery((db, targetType, targetId) =>
+  db
     .select({
       ...pick(reports, 'id authorId reason note quote createdAt'),
       reporterName: sql`(select display_name from users where id = reports.reporter_id)`,
     })
     .from(reports)
-    .where(isOpenAbout(target))
-    .orderBy(reports.createdAt);
+    .where(isOpenAbout({targetType, targetId}))
+    .orderBy(reports.createdAt),
+);
+
+export async function readCase(ctx, moderator, target) {
+  const open = await readOpenReports(
+    ctx.db,
+    target.targetType,
+    target.targetId,
+  );
   const first = found(open);
   const content = await findTarget(ctx.db, target);
   if (content && !(await isReportedTo(ctx.db, moderator, target.targetId))) {

@@ -2,6 +2,7 @@ import {and, eq, isNotNull, ne} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {inTransaction} from '../../db/connect.js';
 import {pagedList} from '../../db/paged-list.js';
+import {preparedQuery} from '../../db/prepared.js';
 import {users} from '../../db/schema/accounts.js';
 import {found} from '../../http/problems.js';
 import {updateAccount} from '../accounts/account.js';
@@ -19,16 +20,18 @@ const ACCOUNT = pick(
   'id displayName role suspendedAt suspensionReason createdAt',
 );
 
-const readMember = async (db, userId, condition) =>
-  found(
-    await db
-      .select(ACCOUNT)
-      .from(users)
-      .where(and(eq(users.id, userId), condition)),
-  );
+const selectMember = (db, userId, condition) =>
+  db
+    .select(ACCOUNT)
+    .from(users)
+    .where(and(eq(users.id, userId), condition));
+
+const readMember = async (...query) => found(await selectMember(...query));
+
+const readAnyMember = preparedQuery((db, userId) => selectMember(db, userId));
 
 export const readAccountToJudge = async ({db, clock}, userId) => ({
-  ...(await readMember(db, userId)),
+  ...found(await readAnyMember(db, userId)),
   futureBookings: await countFutureBookings(db, clock.now(), userId),
 });
 

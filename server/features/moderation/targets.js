@@ -6,6 +6,7 @@
 // `context` is what a moderator needs to read it by.
 import {and, eq, isNull, ne, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
+import {preparedQuery} from '../../db/prepared.js';
 import {users} from '../../db/schema/accounts.js';
 import {
   answers,
@@ -65,7 +66,7 @@ const presentIds = (...ids) =>
 
 const KINDS = {
   designer: {
-    find: (db, id) =>
+    find: preparedQuery((db, id) =>
       db
         .select({
           authorId: users.id,
@@ -77,11 +78,12 @@ const KINDS = {
         .from(designerProfiles)
         .innerJoin(users, eq(users.id, designerProfiles.userId))
         .where(eq(users.id, id)),
+    ),
     isSeenBy: isOnOpenProfile,
     moderate: moderateProfile,
   },
   work: {
-    find: (db, id) =>
+    find: preparedQuery((db, id) =>
       db
         .select({
           ...pick(works, 'designerId moderation'),
@@ -94,6 +96,7 @@ const KINDS = {
         })
         .from(works)
         .where(eq(works.id, id)),
+    ),
     isSeenBy: isOnOpenProfile,
     moderate: (tx, id, moderation, {showsSomeoneLeaving}) =>
       moderateWork(
@@ -105,7 +108,7 @@ const KINDS = {
       ),
   },
   review: {
-    find: (db, id) =>
+    find: preparedQuery((db, id) =>
       db
         .select({
           ...pick(reviews, 'designerId moderation text photoIds rating'),
@@ -114,11 +117,12 @@ const KINDS = {
         })
         .from(reviews)
         .where(and(eq(reviews.id, id), isNull(reviews.deletedAt))),
+    ),
     isSeenBy: isOnOpenProfile,
     moderate: moderateReview,
   },
   reply: {
-    find: (db, id) =>
+    find: preparedQuery((db, id) =>
       db
         .select({
           authorId: reviews.designerId,
@@ -130,12 +134,13 @@ const KINDS = {
         })
         .from(reviews)
         .where(and(eq(reviews.id, id), ne(reviews.reply, ''))),
+    ),
     isSeenBy: (db, user, reply) =>
       reply.reviewModeration === 'visible' && isOnOpenProfile(db, user, reply),
     moderate: moderateReply,
   },
   consultation: {
-    find: (db, id) =>
+    find: preparedQuery((db, id) =>
       db
         .select({
           ...pick(consultations, 'id moderation'),
@@ -145,13 +150,14 @@ const KINDS = {
         })
         .from(consultations)
         .where(eq(consultations.id, id)),
+    ),
     isSeenBy: async (db, user, {id}) =>
       (await findStanding(db, user, id)).standing !== null ||
       isInAdvice(db, id, id),
     moderate: moderateQuestion,
   },
   answer: {
-    find: (db, id) =>
+    find: preparedQuery((db, id) =>
       db
         .select({
           ...EXCHANGE,
@@ -163,13 +169,14 @@ const KINDS = {
         .from(answers)
         .innerJoin(consultations, isAnswerTo)
         .where(eq(answers.id, id)),
+    ),
     isSeenBy: (db, user, answer) =>
       isInExchange(user, answer) ||
       isInAdvice(db, answer.consultationId, answer.id),
     moderate: moderateAnswer,
   },
   message: {
-    find: (db, id) =>
+    find: preparedQuery((db, id) =>
       db
         .select({
           ...EXCHANGE,
@@ -184,6 +191,7 @@ const KINDS = {
         .innerJoin(answers, eq(answers.id, messages.answerId))
         .innerJoin(consultations, isAnswerTo)
         .where(eq(messages.id, id)),
+    ),
     isSeenBy: (db, user, message) => isInExchange(user, message),
     moderate: moderateMessage,
   },

@@ -1,6 +1,7 @@
 import {and, eq, isNotNull, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {pagedList} from '../../db/paged-list.js';
+import {preparedQuery} from '../../db/prepared.js';
 import {users} from '../../db/schema/accounts.js';
 import {designerProfiles} from '../../db/schema/designers.js';
 import {isActive} from '../../db/visibility.js';
@@ -40,8 +41,11 @@ const readPage = pagedList(
 
 export const listApplicants = ({db}, page) => readPage(db, {page});
 
-const findApplicant = async (db, id) =>
-  found(await selectApplicants(db).where(and(eq(users.id, id), isWaiting)));
+const readOne = preparedQuery((db, id) =>
+  selectApplicants(db).where(and(eq(users.id, id), isWaiting)),
+);
+
+const findApplicant = async (db, id) => found(await readOne(db, id));
 
 export async function readApplicant(ctx, id) {
   const applicant = await findApplicant(ctx.db, id);

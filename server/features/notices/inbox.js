@@ -1,7 +1,7 @@
-import {and, eq, isNull, lte} from 'drizzle-orm';
+import {and, count, eq, isNull, lte} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {pagedList} from '../../db/paged-list.js';
-import {given} from '../../db/prepared.js';
+import {given, preparedQuery} from '../../db/prepared.js';
 import {users} from '../../db/schema/accounts.js';
 import {notices} from '../../db/schema/notices.js';
 
@@ -31,16 +31,19 @@ const readPage = pagedList(db => ({
 export const listNotices = ({db}, user, page) =>
   readPage(db, {page, values: {userId: user.id}});
 
-const isUnreadBy = user =>
-  and(eq(notices.userId, user.id), isNull(notices.readAt));
+const isUnreadBy = userId =>
+  and(eq(notices.userId, userId), isNull(notices.readAt));
 
-export const countUnread = async ({db}, user) => ({
-  count: await db.$count(notices, isUnreadBy(user)),
-});
+const readUnread = preparedQuery((db, userId) =>
+  db.select({count: count()}).from(notices).where(isUnreadBy(userId)),
+);
+
+export const countUnread = async ({db}, user) =>
+  (await readUnread(db, user.id))[0];
 
 // `upTo` keeps a notice unread that arrived after the list was drawn.
 export const markRead = ({db, clock}, user, upTo) =>
   db
     .update(notices)
     .set({readAt: clock.now()})
-    .where(and(isUnreadBy(user), lte(notices.createdAt, upTo)));
+    .where(and(isUnreadBy(user.id), lte(notices.createdAt, upTo)));

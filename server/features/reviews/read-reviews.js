@@ -2,7 +2,7 @@ import {publicPhotoUrl} from '@gyeol/domain/photos';
 import {and, eq, isNull, ne, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {pagedList} from '../../db/paged-list.js';
-import {given} from '../../db/prepared.js';
+import {given, preparedQuery} from '../../db/prepared.js';
 import {reviews} from '../../db/schema/reviews.js';
 import {isShown} from '../../db/visibility.js';
 import {found, notFound} from '../../http/problems.js';
@@ -110,24 +110,25 @@ export async function listReviews(
   });
 }
 
+const readOfVisit = preparedQuery((db, bookingId) =>
+  selectReviews(db).where(and(eq(reviews.bookingId, bookingId), isListed)),
+);
+
 export async function findReviewOfVisit(db, bookingId) {
-  const [row] = await selectReviews(db).where(
-    and(eq(reviews.bookingId, bookingId), isListed),
-  );
+  const [row] = await readOfVisit(db, bookingId);
   return row ? presentReview(row) : null;
 }
 
-// For its author, also while it is hidden, and for its designer.
-export async function readOwnReview({db}, user, reviewId) {
-  const more = {
+const readOne = preparedQuery((db, id) =>
+  selectReviews(db, {
     moderation: reviews.moderation,
     designerName: sql`(select display_name from users where id = reviews.designer_id)`,
-  };
-  const row = found(
-    await selectReviews(db, more).where(
-      and(eq(reviews.id, reviewId), isCounted),
-    ),
-  );
+  }).where(and(eq(reviews.id, id), isCounted)),
+);
+
+// For its author, also while it is hidden, and for its designer.
+export async function readOwnReview({db}, user, reviewId) {
+  const row = found(await readOne(db, reviewId));
   const {moderation, designerName} = row;
   if (
     row.customerId !== user.id &&

@@ -2,7 +2,7 @@ import {SLOT} from '@gyeol/domain/free-time';
 import {instantAt} from '@gyeol/domain/korean-time';
 import {CLOSED_WEEK, END_OF_DAY} from '@gyeol/domain/schedule';
 import {sql} from 'drizzle-orm';
-import {given, prepared} from '../../db/prepared.js';
+import {eachId, given, prepared} from '../../db/prepared.js';
 import {isLiveBooking} from '../../db/schema/bookings.js';
 
 const slotNumber = column =>
@@ -33,7 +33,7 @@ export const diaryValues = ({from, to}) => ({
 const read = prepared(db =>
   db
     .select({id: sql`wanted.id`, diary: diaryOf(sql`wanted.id`)})
-    .from(sql`unnest(${given('designerIds')}::uuid[]) as wanted (id)`),
+    .from(sql`${eachId(given('designerIds'))} as wanted (id)`),
 );
 
 export async function readDiaries(db, designerIds, days) {

@@ -1,5 +1,5 @@
 import {and, eq, gt} from 'drizzle-orm';
-import {given, preparedRow} from '../../db/prepared.js';
+import {given, preparedQuery, preparedRow} from '../../db/prepared.js';
 import {blockedTimes, weeklyHours} from '../../db/schema/schedule.js';
 import {found} from '../../http/problems.js';
 import {weekOf} from './diary.js';
@@ -9,21 +9,24 @@ const read = preparedRow({week: weekOf(given('designerId'))});
 export const readWeek = async (db, designerId) =>
   (await read(db, {designerId})).week;
 
-export async function readHours({db, clock}, designer) {
-  const week = await readWeek(db, designer.id);
-  const daysOff = await db
+const readDaysOff = preparedQuery((db, designerId, now) =>
+  db
     .select()
     .from(blockedTimes)
     .where(
       and(
-        eq(blockedTimes.designerId, designer.id),
+        eq(blockedTimes.designerId, designerId),
         eq(blockedTimes.kind, 'day_off'),
-        gt(blockedTimes.endsAt, clock.now()),
+        gt(blockedTimes.endsAt, now),
       ),
     )
-    .orderBy(blockedTimes.startsAt);
-  return {week, daysOff};
-}
+    .orderBy(blockedTimes.startsAt),
+);
+
+export const readHours = async ({db, clock}, designer) => ({
+  week: await readWeek(db, designer.id),
+  daysOff: await readDaysOff(db, designer.id, clock.now()),
+});
 
 export async function saveWeek(tx, designerId, week) {
   await tx

@@ -2,6 +2,7 @@ import {MOST_VIDEO_BYTES} from '@gyeol/domain/styles';
 import {eq} from 'drizzle-orm';
 import {inTransaction} from '../../db/connect.js';
 import {pagedList} from '../../db/paged-list.js';
+import {preparedQuery} from '../../db/prepared.js';
 import {styles} from '../../db/schema/styles.js';
 import {Problem, found} from '../../http/problems.js';
 import {queueJob} from '../../jobs/queue.js';
@@ -19,17 +20,13 @@ const readPage = pagedList(db => ({
 export const listAllStyles = ({db}, page) =>
   readPage(db, {page, present: presentStyle});
 
-const readRow = async (db, id) =>
-  found(
-    await db
-      .select()
-      .from(styles)
-      .where(eq(styles.id, id))
-      .for('no key update'),
-  );
+const selectStyle = (db, id) =>
+  db.select().from(styles).where(eq(styles.id, id));
+
+const readRow = preparedQuery(selectStyle);
 
 export const readAnyStyle = async ({db}, id) =>
-  presentStyle(await readRow(db, id));
+  presentStyle(found(await readRow(db, id)));
 
 // `write(tx)` gives the style's row as it now stands.
 const changeCatalogue = ({db, clock}, moderator, action, write) =>
@@ -77,14 +74,16 @@ export const retireStyle = (ctx, moderator, id, isRetired) =>
 
 export async function setStyleVideo(ctx, request) {
   const {user, params} = request;
-  await readRow(ctx.db, params.id);
+  await readAnyStyle(ctx, params.id);
   const {bytes, mime} = await receiveFile(request, MOST_VIDEO_BYTES);
   if (mime !== 'video/mp4') {
     throw new Problem(415, 'video_type');
   }
   const videoId = await storeVideo(ctx, bytes);
   return changeCatalogue(ctx, user, 'style_edited', async tx => {
-    const replaced = await readRow(tx, params.id);
+    const replaced = found(
+      await selectStyle(tx, params.id).for('no key update'),
+    );
     if (replaced.videoId) {
       await queueJob(tx, 'removeVideo', {videoId: replaced.videoId});
     }

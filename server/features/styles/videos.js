@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {and, eq, isNull} from 'drizzle-orm';
+import {preparedQuery} from '../../db/prepared.js';
 import {styles} from '../../db/schema/styles.js';
 import {Problem, found} from '../../http/problems.js';
 import {CACHE_FOR_GOOD, sendStream} from '../media/send-file.js';
@@ -17,13 +18,15 @@ export async function storeVideo({files}, bytes) {
 export const removeVideo = ({files}, {videoId}) =>
   files.remove(fileNameOf(videoId));
 
+const findStyleShowing = preparedQuery((db, videoId) =>
+  db
+    .select({id: styles.id})
+    .from(styles)
+    .where(and(eq(styles.videoId, videoId), isNull(styles.retiredAt))),
+);
+
 export async function serveVideo({db, files}, {req, res, params}) {
-  found(
-    await db
-      .select({id: styles.id})
-      .from(styles)
-      .where(and(eq(styles.videoId, params.id), isNull(styles.retiredAt))),
-  );
+  found(await findStyleShowing(db, params.id));
   const name = fileNameOf(params.id);
   const size = await files.sizeOf(name);
   const ranges = req.range(size, {combine: true});
@@ -37,12 +40,10 @@ export async function serveVideo({db, files}, {req, res, params}) {
   if (isPartial) {
     res.status(206).set('Content-Range', `bytes ${start}-${end}/${size}`);
   }
-  res
-    .type('video/mp4')
-    .set({
-      'Accept-Ranges': 'bytes',
-      'Content-Length': end - start + 1,
-      'Cache-Control': CACHE_FOR_GOOD,
-    });
+  res.type('video/mp4').set({
+    'Accept-Ranges': 'bytes',
+    'Content-Length': end - start + 1,
+    'Cache-Control': CACHE_FOR_GOOD,
+  });
   await sendStream(stream, res);
 }
