@@ -263,6 +263,11 @@ CREATE TABLE "publications" (
 	CONSTRAINT "publications_one_a_record" UNIQUE("record_id")
 );
 --> statement-breakpoint
+CREATE TABLE "listing_cards" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"card" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "listings" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"rank" integer NOT NULL,
@@ -275,8 +280,7 @@ CREATE TABLE "listings" (
 	"care_price" integer,
 	"region_code" text NOT NULL,
 	"point" "cube" NOT NULL,
-	"keywords" "tsvector" NOT NULL,
-	"card" json NOT NULL
+	"keywords" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "media" (
@@ -346,7 +350,7 @@ CREATE TABLE "portfolio_items" (
 	"thickness" text,
 	"volume" text,
 	"curl" text,
-	"keywords" "tsvector" NOT NULL,
+	"keywords" text NOT NULL,
 	"position" integer NOT NULL,
 	"verified_booking_id" uuid,
 	"moderation" text DEFAULT 'visible' NOT NULL,
@@ -523,6 +527,7 @@ ALTER TABLE "hair_records" ADD CONSTRAINT "hair_records_booking_id_bookings_id_f
 ALTER TABLE "hair_records" ADD CONSTRAINT "hair_records_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hair_records" ADD CONSTRAINT "hair_records_designer_id_designer_profiles_user_id_fk" FOREIGN KEY ("designer_id") REFERENCES "public"."designer_profiles"("user_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "publications" ADD CONSTRAINT "publications_record_id_hair_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."hair_records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_cards" ADD CONSTRAINT "listing_cards_id_listings_id_fk" FOREIGN KEY ("id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_id_designer_profiles_user_id_fk" FOREIGN KEY ("id") REFERENCES "public"."designer_profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -584,21 +589,16 @@ CREATE INDEX "treatments_record_id_index" ON "treatments" USING btree ("record_i
 CREATE INDEX "hair_records_customer_id_visited_at_id_index" ON "hair_records" USING btree ("customer_id","visited_at","id");--> statement-breakpoint
 CREATE INDEX "hair_records_designer_id_index" ON "hair_records" USING btree ("designer_id");--> statement-breakpoint
 CREATE INDEX "hair_records_due" ON "hair_records" USING btree ("due_on") WHERE due_on is not null and not is_due_handled;--> statement-breakpoint
-CREATE INDEX "listings_rank_id_index" ON "listings" USING btree ("rank","id");--> statement-breakpoint
-CREATE INDEX "listings_region_code_rank_id_index" ON "listings" USING btree ("region_code","rank","id");--> statement-breakpoint
-CREATE INDEX "listings_any_price_id_index" ON "listings" USING btree ("any_price","id");--> statement-breakpoint
-CREATE INDEX "listings_region_code_any_price_id_index" ON "listings" USING btree ("region_code","any_price","id");--> statement-breakpoint
-CREATE INDEX "listings_cut_price_id_index" ON "listings" USING btree ("cut_price","id");--> statement-breakpoint
-CREATE INDEX "listings_region_code_cut_price_id_index" ON "listings" USING btree ("region_code","cut_price","id");--> statement-breakpoint
-CREATE INDEX "listings_perm_price_id_index" ON "listings" USING btree ("perm_price","id");--> statement-breakpoint
-CREATE INDEX "listings_region_code_perm_price_id_index" ON "listings" USING btree ("region_code","perm_price","id");--> statement-breakpoint
-CREATE INDEX "listings_colour_price_id_index" ON "listings" USING btree ("colour_price","id");--> statement-breakpoint
-CREATE INDEX "listings_region_code_colour_price_id_index" ON "listings" USING btree ("region_code","colour_price","id");--> statement-breakpoint
-CREATE INDEX "listings_care_price_id_index" ON "listings" USING btree ("care_price","id");--> statement-breakpoint
-CREATE INDEX "listings_region_code_care_price_id_index" ON "listings" USING btree ("region_code","care_price","id");--> statement-breakpoint
-CREATE INDEX "listings_lat_lng_index" ON "listings" USING btree ("lat","lng");--> statement-breakpoint
-CREATE INDEX "listings_point_index" ON "listings" USING gist ("point");--> statement-breakpoint
-CREATE INDEX "listings_keywords_index" ON "listings" USING gin ("keywords") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "listings_by_rank" ON "listings" USING btree ("rank","id","region_code","lat","lng","any_price","cut_price","perm_price","colour_price","care_price","point");--> statement-breakpoint
+CREATE INDEX "listings_by_any_price" ON "listings" USING btree ("any_price","id","region_code","lat","lng","rank","cut_price","perm_price","colour_price","care_price","point");--> statement-breakpoint
+CREATE INDEX "listings_by_cut_price" ON "listings" USING btree ("cut_price","id","region_code","lat","lng","rank","any_price","perm_price","colour_price","care_price","point");--> statement-breakpoint
+CREATE INDEX "listings_by_perm_price" ON "listings" USING btree ("perm_price","id","region_code","lat","lng","rank","any_price","cut_price","colour_price","care_price","point");--> statement-breakpoint
+CREATE INDEX "listings_by_colour_price" ON "listings" USING btree ("colour_price","id","region_code","lat","lng","rank","any_price","cut_price","perm_price","care_price","point");--> statement-breakpoint
+CREATE INDEX "listings_by_care_price" ON "listings" USING btree ("care_price","id","region_code","lat","lng","rank","any_price","cut_price","perm_price","colour_price","point");--> statement-breakpoint
+CREATE INDEX "listings_by_region_code" ON "listings" USING btree ("region_code","rank","id","lat","lng","any_price","cut_price","perm_price","colour_price","care_price","point");--> statement-breakpoint
+CREATE INDEX "listings_by_lat" ON "listings" USING btree ("lat","lng","id","region_code","rank","any_price","cut_price","perm_price","colour_price","care_price","point");--> statement-breakpoint
+CREATE INDEX "listings_by_distance" ON "listings" USING gist ("point","region_code");--> statement-breakpoint
+CREATE INDEX "listings_by_keyword" ON "listings" USING gin (string_to_array(regexp_replace(keywords, '.', '\&|\&|\&', 'g') || regexp_replace(keywords, '( [^ ]{1,3})[^ ]*', '|\1', 'g'), '|')) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_subject_id_index" ON "media" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "media_file_key_index" ON "media" USING btree ("file_key");--> statement-breakpoint
@@ -620,5 +620,6 @@ CREATE INDEX "reviews_customer_id_index" ON "reviews" USING btree ("customer_id"
 CREATE INDEX "lookbook_items_user_id_created_at_id_index" ON "lookbook_items" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "scrap_items_user_id_created_at_id_index" ON "scrap_items" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "blocked_times_diary" ON "blocked_times" USING btree ("designer_id","ends_at","starts_at");--> statement-breakpoint
+CREATE INDEX "styles_created_at_id_index" ON "styles" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "support_tickets_user_id_created_at_id_index" ON "support_tickets" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "support_tickets_status_created_at_id_index" ON "support_tickets" USING btree ("status","created_at","id");
