@@ -1,0 +1,133 @@
+export default {
+  adOptOut: ['Opt out of ad tracking', '광고 추적 거부'],
+  adOptOutNote: [
+    'Otherwise your advertising ID is read when you open a campaign link, only to count it.',
+    '거부하지 않으면 캠페인 링크로 앱을 열 때 집계용으로만 광고 ID를 읽어요.',
+  ],
+  birthDate: ['Birth date', '생년월일'],
+  blocked: ['Blocked people', '차단한 사람'],
+  byEmail: ['Also by email', '메일로도 받기'],
+  byEmailNote: [
+    'Email is how we reach you while the app is closed.',
+    '앱이 꺼져 있을 때는 메일로만 알려 드려요.',
+  ],
+  delete: ['Delete my data', '내 데이터 삭제'],
+  deleteTitle: ['Delete your account?', '계정을 삭제할까요?'],
+  deletionAsked: [
+    'Your account will be deleted in 7 days.',
+    '7일 후에 계정이 삭제돼요.',
+  ],
+  details: ['Name and district', '닉네임과 지역'],
+  displayName: ['Display name', '닉네임'],
+  displayNameHint: [
+    'This is the name that others see.',
+    '다른 사람에게 보이는 이름이에요.',
+  ],
+  keep: ['Keep my account', '계정 유지하기'],
+  language: ['Language', '언어'],
+  leaving: ['Your account is due to be deleted', '계정 삭제가 예정돼 있어요'],
+  leavingText: [
+    'It goes for good on {{when}}, unless you keep it.',
+    '그대로 두면 {{when}}에 완전히 삭제돼요.',
+  ],
+  legalName: ['Legal name', '이름'],
+  message: ['Message', '내용'],
+  noneBlocked: ['You haven’t blocked anyone', '차단한 사람이 없어요'],
+  noneBlockedHint: [
+    'Block is in the menu of a profile, a consultation and an appointment.',
+    '프로필, 상담, 예약의 더 보기 메뉴에서 차단할 수 있어요.',
+  ],
+  noNotices: ['No notices yet', '아직 알림이 없어요'],
+  noNoticesHint: [
+    'News of bookings, answers and records arrives here.',
+    '예약, 답변, 헤어 기록 소식이 여기로 와요.',
+  ],
+  notices: ['Notices', '알림'],
+  noTickets: ['A question or a suggestion?', '궁금한 점이나 제안이 있나요?'],
+  noTicketsHint: [
+    'Your messages and our replies are kept here.',
+    '보낸 문의와 답변을 여기서 볼 수 있어요.',
+  ],
+  notifications: ['Notifications', '알림'],
+  notificationsNote: [
+    'What you switch off sends no alert or email, and still reaches your inbox.',
+    '끈 항목은 팝업과 메일 없이 알림함에만 쌓여요.',
+  ],
+  privacy: ['Privacy', '개인정보'],
+  requestDeletion: ['Request deletion', '삭제 요청'],
+  signOut: ['Sign out', '로그아웃'],
+  signOutBody: [
+    'Your data is cleared from this phone, and stays in your account.',
+    '이 휴대폰의 데이터는 지워지고 계정에는 그대로 남아요.',
+  ],
+  signOutTitle: ['Sign out?', '로그아웃할까요?'],
+  signOutUnsent: [
+    'Some lookbook changes haven’t synced yet, and will be lost.',
+    '아직 동기화되지 않은 룩북 변경 내용이 사라져요.',
+  ],
+  subject: ['Subject', '제목'],
+  suspended: ['Your account is suspended', '계정 이용이 정지됐어요'],
+  unblock: ['Unblock', '차단 해제'],
+  verified: ['Verified details', '인증된 정보'],
+  verifiedNote: [
+    'Other members never see these.',
+    '다른 회원에게는 보이지 않아요.',
+  ],
+  version: ['Gyeol {{version}}', '결 {{version}}'],
+  willCancel: [
+    {
+      one: '{{count}} future booking will be cancelled.',
+      other: '{{count}} future bookings will be cancelled.',
+    },
+    '앞으로의 예약 {{count}}건이 취소돼요.',
+  ],
+  writeToUs: ['Write to us', '문의 쓰기'],
+  deletion: {
+    undo: [
+      'Sign in again within 7 days and you can undo it. Cancelled bookings don’t come back.',
+      '7일 안에 다시 로그인하면 되돌릴 수 있어요. 취소된 예약은 돌아오지 않아요.',
+    ],
+    designerStays: [
+      'Your customers keep their hair records, shown as from a “Former designer” with the salon’s name.',
+      '고객의 헤어 기록은 ‘탈퇴한 디자이너’와 살롱 이름으로 남아요.',
+    ],
+    customerStays: [
+      'Your reviews stay, without your name, photos or hair traits. Works published from your records come down.',
+      '리뷰는 이름, 사진, 모발 정보 없이 남고, 내 기록으로 만든 작품은 내려가요.',
+    ],
+    nowTitle: ['At once', '바로'],
+    now: [
+      'You are hidden from others and signed out everywhere. Future bookings are cancelled, and the other side is told.',
+      '다른 사람에게 보이지 않게 되고 모든 기기에서 로그아웃돼요. 앞으로의 예약은 취소되고 상대에게 알려요.',
+    ],
+    undoTitle: ['For 7 days', '7일 동안'],
+    thenTitle: ['After 7 days', '7일 후'],
+    then: [
+      'Your account, records and photos are removed for good, and we confirm by email.',
+      '계정과 기록, 사진을 완전히 지우고 메일로 알려 드려요.',
+    ],
+    staysTitle: ['What stays', '남는 것'],
+  },
+  menu: {
+    HairProfile: ['Hair Profile', '헤어 프로필'],
+    EditProfile: ['Profile and salon', '프로필과 살롱'],
+    Hours: ['Hours and days off', '영업시간과 휴무일'],
+    Suspensions: ['Suspended accounts', '정지된 계정'],
+    ModerationLog: ['Action log', '조치 기록'],
+    Campaigns: ['Campaigns', '캠페인'],
+    Settings: ['Settings', '설정'],
+    Contact: ['Contact Us', '문의하기'],
+  },
+  roles: {
+    customer: ['Customer', '고객'],
+    designer: ['Designer', '디자이너'],
+    admin: ['Moderator', '운영자'],
+  },
+  topics: {
+    bookings: ['Booking updates', '예약 소식'],
+    reminders: ['Reminders', '미리 알림'],
+    consultations: ['Consultations', '상담'],
+    reviews: ['Reviews and replies', '리뷰와 답글'],
+    records: ['Hair records', '헤어 기록'],
+  },
+};

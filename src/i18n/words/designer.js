@@ -1,0 +1,36 @@
+export default {
+  ask: ['Ask consultation', '상담하기'],
+  book: ['Book', '예약하기'],
+  bookAt: ['Book {{name}}, free {{when}}', '{{name}} 예약, {{when}} 가능'],
+  bookNamed: ['Book {{name}}', '{{name}} 예약하기'],
+  favourite: ['Favourite {{name}}', '{{name}} 찜하기'],
+  former: ['Former designer', '탈퇴한 디자이너'],
+  from: ['From', '최저'],
+  fullyBooked: ['No free times', '예약 가능한 시간 없음'],
+  hairLikeMine: ['Hair like mine', '나와 비슷한 모발'],
+  new: ['New', '신규'],
+  nextFree: ['Next free: {{when}}', '가장 빠른 예약: {{when}}'],
+  noMatch: ['No works match', '조건에 맞는 작품이 없어요'],
+  noServices: ['No services yet', '아직 시술 메뉴가 없어요'],
+  noWorks: ['No works yet', '아직 작품이 없어요'],
+  noWorksHint: [
+    'Services and prices are on the next tab.',
+    '시술 메뉴와 가격은 옆 탭에서 볼 수 있어요.',
+  ],
+  openProfile: ['{{name}}’s profile', '{{name}} 프로필'],
+  ownView: [
+    'This is how customers see your profile.',
+    '고객에게는 프로필이 이렇게 보여요.',
+  ],
+  reviewCount: [
+    {one: '{{count}} review', other: '{{count}} reviews'},
+    '리뷰 {{count}}개',
+  ],
+  typeFrom: ['{{type}} from', '{{type}} 최저'],
+  verified: ['Verified', '인증'],
+  tabs: {
+    portfolio: ['Portfolio', '포트폴리오'],
+    services: ['Services', '시술 메뉴'],
+    reviews: ['Reviews', '리뷰'],
+  },
+};

@@ -1,0 +1,97 @@
+export default {
+  approve: ['Approve', '승인'],
+  asReported: ['As it was when reported', '신고 당시 내용'],
+  checkLicence: [
+    'Check that the name and birth date on the licence match. Tap it to enlarge.',
+    '면허증의 이름과 생년월일이 같은지 확인해 주세요. 누르면 크게 보여요.',
+  ],
+  decided: ['Decision logged', '처리했어요'],
+  devices: ['Devices by campaign', '캠페인별 기기 수'],
+  devicesHint: [
+    'Counted when a link such as {{link}} opens the app. No count is tied to an account.',
+    '{{link}} 같은 링크로 앱을 열면 집계돼요. 계정과는 연결되지 않아요.',
+  ],
+  gone: ['The author has deleted it.', '작성자가 삭제했어요.'],
+  joined: ['joined {{date}}', '{{date}} 가입'],
+  left: ['{{span}} left', '{{span}} 남음'],
+  lift: ['Lift suspension', '정지 해제'],
+  noApplicants: ['Nobody is waiting', '기다리는 디자이너가 없어요'],
+  noApplicantsHint: [
+    'Designers appear here once they send a licence.',
+    '면허증을 제출하면 여기에 보여요.',
+  ],
+  noCampaigns: [
+    'No campaign link opened yet',
+    '아직 열린 캠페인 링크가 없어요',
+  ],
+  noLog: ['Nothing logged yet', '아직 기록이 없어요'],
+  noLogHint: [
+    'Every decision is kept here, with who made it and why.',
+    '모든 조치가 담당자, 사유와 함께 남아요.',
+  ],
+  noReports: ['No open reports', '처리할 신고가 없어요'],
+  noReportsHint: [
+    'You get an email when something is hidden or nears 24 hours.',
+    '숨김 처리되거나 24시간이 다가오면 메일로 알려 드려요.',
+  ],
+  noSuspensions: ['Nobody is suspended', '정지된 계정이 없어요'],
+  noSuspensionsHint: [
+    'An account is suspended from a report on it.',
+    '계정 정지는 신고 화면에서 할 수 있어요.',
+  ],
+  noTickets: ['No tickets here', '문의가 없어요'],
+  noTicketsHint: [
+    'Messages from Contact Us arrive under Open.',
+    '새 문의는 ‘답변 대기’에 들어와요.',
+  ],
+  openProfile: ['Open the profile', '프로필 열기'],
+  overdue: ['{{span}} overdue', '{{span}} 초과'],
+  reason: ['Reason', '사유'],
+  reject: ['Reject', '반려'],
+  reply: ['Reply', '답변하기'],
+  reports: [
+    {one: '{{count}} report', other: '{{count}} reports'},
+    '신고 {{count}}건',
+  ],
+  sentAgo: ['Sent {{ago}}', '{{ago}} 제출'],
+  suspended: ['Suspended', '정지됨'],
+  verifiedName: ['Verified name', '인증된 이름'],
+  actions: {
+    dismiss: ['Dismissed', '기각'],
+    remove: ['Removed', '삭제'],
+    suspend: ['Suspended', '계정 정지'],
+    lift: ['Suspension lifted', '정지 해제'],
+    designer_approved: ['Designer approved', '디자이너 승인'],
+    designer_rejected: ['Designer rejected', '디자이너 반려'],
+    ticket_replied: ['Ticket replied', '문의 답변'],
+    style_added: ['Style added', '스타일 추가'],
+    style_edited: ['Style edited', '스타일 수정'],
+    style_retired: ['Style retired', '스타일 내림'],
+    style_restored: ['Style brought back', '스타일 다시 올림'],
+  },
+  contexts: {
+    review: ['Service reviewed', '리뷰한 시술'],
+    reply: ['The review it replies to', '답글이 달린 리뷰'],
+    answer: ['The question it answers', '답변이 달린 질문'],
+    message: ['What came just before', '바로 앞의 글'],
+  },
+  decisions: {
+    dismiss: ['Dismiss', '기각'],
+    remove: ['Remove', '삭제'],
+    suspend: ['Suspend', '계정 정지'],
+  },
+  effects: {
+    dismiss: [
+      'The reports are closed, and it shows again if it was hidden.',
+      '신고를 종료하고, 숨겨져 있었다면 다시 보이게 해요.',
+    ],
+    remove: [
+      'It is taken down, and the author is told your reason.',
+      '내용을 내리고 작성자에게 사유를 알려요.',
+    ],
+    suspend: [
+      'It is taken down, and the author is signed out and shown your reason.',
+      '내용을 내리고, 작성자를 로그아웃시킨 뒤 사유를 알려요.',
+    ],
+  },
+};

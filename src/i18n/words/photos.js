@@ -1,0 +1,42 @@
+export default {
+  add: ['Add a photo', '사진 추가'],
+  addTo: ['Add a photo: {{label}}', '사진 추가: {{label}}'],
+  after: ['After', '시술 후'],
+  before: ['Before', '시술 전'],
+  camera: ['Camera', '카메라'],
+  deniedBody: [
+    'We need it only for what you choose to add. You can allow it in your phone’s settings.',
+    '직접 고른 것만 사용해요. 휴대폰 설정에서 권한을 허용해 주세요.',
+  ],
+  enlarge: ['Enlarge the photo', '사진 크게 보기'],
+  flip: ['Switch camera', '카메라 전환'],
+  fromCamera: ['Take a photo', '사진 찍기'],
+  fromGallery: ['Choose from gallery', '앨범에서 고르기'],
+  full: [
+    {
+      one: 'There is room for one photo. Remove it to add another.',
+      other: 'You can add up to {{count}} photos.',
+    },
+    '사진은 {{count}}장까지 넣을 수 있어요.',
+  ],
+  gallery: ['Gallery', '앨범'],
+  galleryEmpty: ['Nothing to choose from', '고를 수 있는 항목이 없어요'],
+  galleryEmptyHint: [
+    'You can let Gyeol see more in your phone’s settings.',
+    '휴대폰 설정에서 접근 범위를 넓힐 수 있어요.',
+  ],
+  next: ['Next photo', '다음 사진'],
+  openSettings: ['Open settings', '설정 열기'],
+  photos: ['Photos', '사진'],
+  position: ['Photo {{place}} of {{total}}', '사진 {{place}}/{{total}}'],
+  previous: ['Previous photo', '이전 사진'],
+  remove: ['Remove photo {{place}}', '사진 {{place}} 삭제'],
+  retry: ['Retry the upload', '다시 올리기'],
+  shutter: ['Take the photo', '촬영'],
+  uploading: ['Uploading', '올리는 중'],
+  denied: {
+    camera: ['Gyeol can’t use your camera', '카메라를 쓸 수 없어요'],
+    photos: ['Gyeol can’t see your photos', '사진에 접근할 수 없어요'],
+    videos: ['Gyeol can’t see your videos', '동영상에 접근할 수 없어요'],
+  },
+};

@@ -1,0 +1,15 @@
+export default {
+  Account: ['Account', '계정'],
+  Applicants: ['Designers', '디자이너'],
+  Bookings: ['Bookings', '예약'],
+  Catalogue: ['Styles', '스타일'],
+  Consult: ['Consult', '상담'],
+  Home: ['Home', '홈'],
+  MyStyle: ['My Style', '마이 스타일'],
+  Portfolio: ['Portfolio', '포트폴리오'],
+  Reports: ['Reports', '신고'],
+  Requests: ['Requests', '예약 요청'],
+  Schedule: ['Schedule', '일정'],
+  Search: ['Search', '검색'],
+  Tickets: ['Tickets', '문의'],
+};

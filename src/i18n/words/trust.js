@@ -1,0 +1,40 @@
+export default {
+  block: ['Block', '차단'],
+  blockBody: [
+    'No new messages, answers or bookings can pass between you. Bookings already made stay. You can undo this in Settings.',
+    '서로 새 메시지, 답변, 예약을 주고받을 수 없어요. 이미 잡힌 예약은 그대로이고, 설정에서 해제할 수 있어요.',
+  ],
+  blocked: ['{{name}} is blocked', '{{name}}님을 차단했어요'],
+  blockNamed: ['Block {{name}}', '{{name}} 차단'],
+  gyeolReplied: ['Gyeol replied', '결의 답변'],
+  report: ['Report', '신고'],
+  reported: [
+    'Thank you. A moderator will look within 24 hours.',
+    '신고가 접수됐어요. 24시간 안에 확인할게요.',
+  ],
+  reportHint: [
+    'The author is never told who reported.',
+    '신고한 사람은 작성자에게 알리지 않아요.',
+  ],
+  reportThis: ['Report this {{thing}}', '{{thing}} 신고'],
+  sendReport: ['Send report', '신고하기'],
+  whatIsWrong: ['What is wrong?', '어떤 문제인가요?'],
+  reasons: {
+    spam: ['Spam', '스팸'],
+    abuse: ['Abuse', '욕설·괴롭힘'],
+    explicit: ['Explicit', '선정적 내용'],
+    fraud: ['Fraud', '사기·허위'],
+    other: ['Other', '기타'],
+  },
+  states: {
+    hidden: [
+      'Hidden while a moderator checks it.',
+      '운영자가 확인하는 동안 숨겨져 있어요.',
+    ],
+    removed: ['Removed by a moderator.', '운영자가 삭제했어요.'],
+  },
+  ticketStates: {
+    open: ['Open', '답변 대기'],
+    replied: ['Replied', '답변 완료'],
+  },
+};
