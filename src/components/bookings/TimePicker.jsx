@@ -1,0 +1,110 @@
+import {
+  SLOT_MINUTES,
+  freeStartsOn,
+  lastBookableDay,
+  startOfSlot,
+} from '@gyeol/domain/free-time';
+import {dayOf, minuteOfDay} from '@gyeol/domain/korean-time';
+import {END_OF_DAY} from '@gyeol/domain/schedule';
+import {useState} from 'react';
+import {useNow} from '../../hooks/useNow.js';
+import {useWords} from '../../hooks/useWords.js';
+import {Chip} from '../controls/Chip.jsx';
+import {DayCalendar} from '../controls/DayCalendar.jsx';
+import {Columns, inRowsOf} from '../layout/Columns.jsx';
+import {Section} from '../layout/Section.jsx';
+import {EmptyState} from '../states/EmptyState.jsx';
+import {Loaded} from '../states/Loaded.jsx';
+
+const TIMES_A_ROW = 4;
+const PARTS_OF_DAY = {
+  morning: [0, 12 * 60],
+  afternoon: [12 * 60, 18 * 60],
+  evening: [18 * 60, END_OF_DAY],
+};
+
+// Every half hour of the day's opening that is still ahead, free or not.
+const openTimesOn = (day, week, now) =>
+  freeStartsOn({week, busy: []}, day, SLOT_MINUTES, now).map(slot =>
+    startOfSlot(slot).toISOString(),
+  );
+
+function Times({freeTimes: {days, week}, chosen, near, onPick}) {
+  const {t, format} = useWords();
+  const now = useNow();
+  const timesOn = day => days.find(({date}) => date === day)?.times ?? [];
+  const isOpen = day => timesOn(day).length > 0;
+  const [pickedDay, setPickedDay] = useState(() => near && dayOf(near));
+  const day = isOpen(pickedDay)
+    ? pickedDay
+    : days.find(({date}) => isOpen(date))?.date;
+
+  if (!day) {
+    return (
+      <EmptyState
+        icon="calendar-outline"
+        title={t('booking.noTimes')}
+        text={t('booking.noTimesHint')}
+      />
+    );
+  }
+  const times = openTimesOn(day, week, now);
+
+  return (
+    <>
+      <DayCalendar
+        value={day}
+        min={days[0].date}
+        max={days.at(-1).date}
+        isOpen={isOpen}
+        onChange={setPickedDay}
+      />
+      {Object.entries(PARTS_OF_DAY).map(([part, [from, to]]) => {
+        const rows = inRowsOf(
+          TIMES_A_ROW,
+          times.filter(
+            time => minuteOfDay(time) >= from && minuteOfDay(time) < to,
+          ),
+        );
+        return (
+          rows.length > 0 && (
+            <Section key={part} title={t(`booking.parts.${part}`)}>
+              {rows.map(row => (
+                <Columns key={row[0]} count={TIMES_A_ROW} gap={8}>
+                  {row.map(time => (
+                    <Chip
+                      key={time}
+                      role="radio"
+                      solid
+                      label={format.time(time)}
+                      isOn={chosen.includes(time)}
+                      disabled={!timesOn(day).includes(time)}
+                      onPress={() => onPick(time)}
+                    />
+                  ))}
+                </Columns>
+              ))}
+            </Section>
+          )
+        );
+      })}
+    </>
+  );
+}
+
+export function useBookableDays() {
+  const now = useNow();
+  return {from: dayOf(now), to: lastBookableDay(now)};
+}
+
+export const isOffered = (query, time) =>
+  Boolean(query.currentData?.days.some(({times}) => times.includes(time)));
+
+// `query` gives free times for useBookableDays(). It opens on the day of `near`.
+export function TimePicker({query, ...props}) {
+  return (
+    <Loaded inline query={query} skeleton="calendar">
+      {freeTimes => <Times freeTimes={freeTimes} {...props} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,4 @@
+import {useSelector} from 'react-redux';
+import {selectIsOffline} from '../store/connection.js';
+
+export const useIsOffline = () => useSelector(selectIsOffline);
