@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import {Banner} from '../../components/Banner.jsx';
+import {ServiceLine} from '../../components/designers/ServiceLine.jsx';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {useAccount} from '../../hooks/useAccount.js';
+import {useWords} from '../../hooks/useWords.js';
+import {dotted} from '../../i18n/phrases.js';
+import {useDesignerQuery} from '../../queries/designers.js';
+
+function BookableService({item: service}) {
+  const navigation = useNavigation();
+  const book = () =>
+    navigation.navigate('Booking', {
+      designerId: service.designerId,
+      serviceIds: service.id,
+    });
+  return (
+    <ServiceLine
+      service={service}
+      onPress={useAccount().role === 'customer' ? book : undefined}
+    />
+  );
+}
+
+export function useServiceList({id, services, salonName, address, phone}) {
+  const {t, format} = useWords();
+  const query = useDesignerQuery({id}, {refetchOnMountOrArgChange: false});
+  return {
+    query: {...query, currentData: services},
+    Item: BookableService,
+    gap: 8,
+    header: (
+      <Banner
+        tone="quiet"
+        icon="storefront-outline"
+        title={salonName}
+        text={dotted([address, format.phone(phone)])}
+      />
+    ),
+    empty: <EmptyState icon="list-outline" title={t('designer.noServices')} />,
+  };
+}

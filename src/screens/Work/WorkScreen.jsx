@@ -1,0 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
+import {Button} from '../../components/controls/Button.jsx';
+import {DesignerLink} from '../../components/designers/DesignerLink.jsx';
+import {Hint} from '../../components/Hint.jsx';
+import {Body} from '../../components/layout/Body.jsx';
+import {Footer} from '../../components/layout/Footer.jsx';
+import {Screen} from '../../components/layout/Screen.jsx';
+import {MoreButton} from '../../components/overlays/MoreButton.jsx';
+import {Loaded, shownDataOf} from '../../components/states/Loaded.jsx';
+import {SaveLookButton} from '../../components/styles/SaveLookButton.jsx';
+import {useReportOption} from '../../components/trust/useReportOption.js';
+import {VisitReview} from '../../components/works/VisitReview.jsx';
+import {WorkShowcase} from '../../components/works/WorkShowcase.jsx';
+import {useAccount} from '../../hooks/useAccount.js';
+import {useWords} from '../../hooks/useWords.js';
+import {dotted} from '../../i18n/phrases.js';
+import {useWorkQuery} from '../../queries/portfolio.js';
+
+function Actions({work: {id, title, imageUrl, designerId}}) {
+  const account = useAccount();
+  const reportOption = useReportOption('work', id);
+  return (
+    <>
+      {account.role === 'customer' && (
+        <SaveLookButton look={{portfolioItemId: id, title, imageUrl}} />
+      )}
+      <MoreButton
+        title={title}
+        options={[account.id !== designerId && reportOption]}
+      />
+    </>
+  );
+}
+
+function BookLook({work: {id, designerId, service}}) {
+  const {t, format} = useWords();
+  const navigation = useNavigation();
+  const isCustomer = useAccount().role === 'customer';
+  const isOnMenu = !service.archivedAt;
+  const book = () =>
+    navigation.navigate('Booking', {
+      designerId,
+      workId: id,
+      ...(isOnMenu && {serviceIds: service.id}),
+    });
+  return (
+    <Footer
+      figure={isOnMenu && format.won(service.price)}
+      note={dotted([service.name, format.duration(service.durationMin)])}
+      above={
+        !isOnMenu && <Hint text={t('work.serviceGone', {name: service.name})} />
+      }>
+      <Button label={t('work.book')} disabled={!isCustomer} onPress={book} />
+    </Footer>
+  );
+}
+
+export function WorkScreen({route: {params}}) {
+  const query = useWorkQuery({id: params.id});
+  const work = shownDataOf(query);
+  return (
+    <Screen title={work?.title} actions={work && <Actions work={work} />}>
+      <Loaded query={query} skeleton="page">
+        {() => (
+          <>
+            <Body gap={12}>
+              <WorkShowcase work={work} />
+              <DesignerLink designer={work.designer} />
+              {work.review && <VisitReview review={work.review} />}
+            </Body>
+            <BookLook work={work} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
