@@ -1,0 +1,59 @@
+import {detailsDeadlineOf, mayAddDetails} from '@gyeol/domain/hair-records';
+import {useNavigation} from '@react-navigation/native';
+import {Banner} from '../../components/Banner.jsx';
+import {Button} from '../../components/controls/Button.jsx';
+import {Hint} from '../../components/Hint.jsx';
+import {Body} from '../../components/layout/Body.jsx';
+import {Footer} from '../../components/layout/Footer.jsx';
+import {useNow} from '../../hooks/useNow.js';
+import {useWords} from '../../hooks/useWords.js';
+
+export function DesignersRecord({record, children}) {
+  const {t, format} = useWords();
+  const navigation = useNavigation();
+  const {id, publication, customerName: name} = record;
+  const isOpen = mayAddDetails(record, useNow());
+  const mayAsk =
+    record.mayAskToPublish && !publication && record.photoUrls.length > 0;
+  return (
+    <>
+      <Body gap={16}>
+        {children}
+        {publication && (
+          <Banner
+            tone="quiet"
+            icon="images-outline"
+            text={t(`record.forDesigner.${publication.status}`, {name})}
+          />
+        )}
+        {mayAsk && (
+          <Button
+            kind="tinted"
+            icon="shield-checkmark-outline"
+            label={t('record.askToPublish')}
+            onPress={() => navigation.navigate('AskToPublish', {id})}
+          />
+        )}
+      </Body>
+      {isOpen && (
+        <Footer
+          above={
+            <Hint
+              text={t('record.openUntil', {
+                when: format.dayTime(detailsDeadlineOf(record)),
+              })}
+            />
+          }>
+          <Button
+            label={
+              record.detailedAt
+                ? t('record.editDetails')
+                : t('record.addDetails')
+            }
+            onPress={() => navigation.navigate('RecordForm', {id})}
+          />
+        </Footer>
+      )}
+    </>
+  );
+}
