@@ -1,0 +1,90 @@
+import {MOST_SUGGESTED_TIMES} from '@gyeol/domain/consultations';
+import {PRICE} from '@gyeol/domain/designers';
+import {
+  TimePicker,
+  useBookableDays,
+} from '../../components/bookings/TimePicker.jsx';
+import {Chip} from '../../components/controls/Chip.jsx';
+import {toggled} from '../../components/controls/Choices.jsx';
+import {ChoiceField} from '../../components/forms/ChoiceField.jsx';
+import {Field} from '../../components/forms/Field.jsx';
+import {TextField} from '../../components/forms/TextField.jsx';
+import {Row} from '../../components/layout/Row.jsx';
+import {useAccount} from '../../hooks/useAccount.js';
+import {useFeedback} from '../../hooks/useFeedback.js';
+import {mustBe} from '../../hooks/useForm.js';
+import {useWords} from '../../hooks/useWords.js';
+import {useFreeTimesQuery} from '../../queries/bookings.js';
+import {useOwnProfileQuery} from '../../queries/designers.js';
+
+export const BLANK_SUGGESTION = {serviceId: null, price: '', times: []};
+
+export const SUGGESTION_RULES = {
+  serviceId: mustBe(Boolean, 'choose_one'),
+  price: PRICE,
+  times: mustBe(times => times.length > 0, 'choose_one'),
+};
+
+export function SuggestionFields({form}) {
+  const {t, format} = useWords();
+  const feedback = useFeedback();
+  const {id: designerId} = useAccount();
+  const menu = useOwnProfileQuery().data?.services ?? [];
+  const {serviceId, times} = form.values;
+  const query = useFreeTimesQuery(
+    {designerId, serviceIds: serviceId, ...useBookableDays()},
+    {skip: !serviceId},
+  );
+  const serviceOf = id => menu.find(service => service.id === id);
+
+  function chooseService(id) {
+    form.set('serviceId', id);
+    form.set('price', format.number(serviceOf(id).price));
+    form.set('times', []);
+  }
+
+  function toggleTime(time) {
+    const next = toggled(times, time).sort();
+    if (next.length > MOST_SUGGESTED_TIMES) {
+      feedback.say(t('fields.too_many', {max: MOST_SUGGESTED_TIMES}));
+    } else {
+      form.set('times', next);
+    }
+  }
+
+  return (
+    <>
+      <ChoiceField
+        form={form}
+        name="serviceId"
+        label={t('consult.service')}
+        options={menu.map(({id}) => id)}
+        labelOf={id => serviceOf(id).name}
+        onChange={chooseService}
+      />
+      {serviceId && (
+        <>
+          <TextField form={form} name="price" label={t('console.price')} />
+          <Field
+            form={form}
+            name="times"
+            label={t('consult.times')}
+            hint={t('consult.timesHint')}>
+            <Row wrap>
+              {times.map(time => (
+                <Chip
+                  key={time}
+                  isOn
+                  label={format.dayTime(time)}
+                  endIcon="close"
+                  onPress={() => toggleTime(time)}
+                />
+              ))}
+            </Row>
+          </Field>
+          <TimePicker query={query} chosen={times} onPick={toggleTime} />
+        </>
+      )}
+    </>
+  );
+}
