@@ -1,0 +1,54 @@
+import {Button} from '../../components/controls/Button.jsx';
+import {Card} from '../../components/layout/Card.jsx';
+import {MediaRow} from '../../components/layout/MediaRow.jsx';
+import {Screen} from '../../components/layout/Screen.jsx';
+import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {QueryList} from '../../components/states/QueryList.jsx';
+import {useWords} from '../../hooks/useWords.js';
+import {dotted} from '../../i18n/phrases.js';
+import {
+  useBlockedPeopleQuery,
+  useUnblockMutation,
+} from '../../queries/account.js';
+
+function BlockedPerson({item: {id, displayName, role, createdAt}}) {
+  const {t, format} = useWords();
+  const [unblock] = useUnblockMutation();
+  return (
+    <Card>
+      <MediaRow
+        icon="person-outline"
+        photoWidth={36}
+        title={displayName}
+        lines={[dotted([t(`account.roles.${role}`), format.date(createdAt)])]}
+        end={
+          <Button
+            small
+            kind="tinted"
+            label={t('account.unblock')}
+            onPress={() => unblock({id}).unwrap()}
+          />
+        }
+      />
+    </Card>
+  );
+}
+
+export function BlockedPeopleScreen() {
+  const {t} = useWords();
+  return (
+    <Screen title={t('account.blocked')}>
+      <QueryList
+        query={useBlockedPeopleQuery()}
+        Item={BlockedPerson}
+        empty={
+          <EmptyState
+            icon="ban-outline"
+            title={t('account.noneBlocked')}
+            text={t('account.noneBlockedHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
