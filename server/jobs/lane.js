@@ -1,3 +1,4 @@
+import {once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {run} from 'graphile-worker';
 
@@ -6,6 +7,11 @@ const RESTART_WAIT = 1000;
 // Unbatched, a job whose result can't be saved is an unhandled rejection, which
 // ends the process. Batched, it ends only the runner.
 const preset = {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}};
+
+// After several failed saves a runner's shutdown may never finish, so its
+// beginning is what counts.
+const givingUp = runner =>
+  Promise.race([runner.promise, once(runner.events, 'pool:gracefulShutdown')]);
 
 // Keeps a job runner going until stop(), through any outage of the database.
 export async function startLane(options, log) {
@@ -17,8 +23,12 @@ export async function startLane(options, log) {
 
   async function supervise(runner) {
     while (!isStopping) {
-      await Promise.race([runner?.promise.catch(noteFailure), stopAsked]);
+      await Promise.race([
+        runner && givingUp(runner).catch(noteFailure),
+        stopAsked,
+      ]);
       if (!isStopping) {
+        runner?.stop().catch(noteFailure);
         await sleep(RESTART_WAIT);
         runner = await startRunner().catch(noteFailure);
       }

@@ -47,7 +47,7 @@ export function createJobs(ctx, {tasks, slowTasks, longTasks, sweeps}) {
         [
           {
             taskList: bind({...tasks, sweep}),
-            crontab: '* * * * * sweep ?max=1',
+            crontab: '* * * * * sweep',
           },
           {taskList: bind(slowTasks)},
           {taskList: bind(longTasks)},

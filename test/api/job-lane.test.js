@@ -4,34 +4,55 @@ import {test} from 'node:test';
 import {startLane} from '../../server/jobs/lane.js';
 import {queueJob, queueOptions} from '../../server/jobs/queue.js';
 import {createJobs} from '../../server/jobs/runner.js';
+import {eventually} from '../support/production/deployment.js';
 import {worldForFile} from '../support/world-for-file.js';
 
-const {ctx} = await worldForFile();
+const {ctx, logLines} = await worldForFile();
+
+const WAITING = `pg_stat_activity
+  where datname = current_database() and wait_event_type = 'Lock' and query like '%delete%'`;
 
 test(
-  'a job whose result can’t be saved ends neither the process nor its lane',
-  {timeout: 60_000},
+  'jobs whose results can’t be saved end neither the process nor their lane',
+  {timeout: 30_000},
   async t => {
+    const pool = ctx.db.$client;
     const events = new EventEmitter();
-    const renameQueue = (from, to) =>
-      ctx.db.$client.query(`alter schema ${from} rename to ${to}`);
+    const finishers = [];
     const taskList = {
-      loseQueue: () => renameQueue('graphile_worker', 'away').then(() => {}),
+      wait: () => new Promise(finish => finishers.push(finish)),
       echo: async payload => events.emit('echo', payload),
     };
     const lane = await startLane(
-      {...queueOptions(ctx), crontab: '# none', events, taskList},
+      {...queueOptions(ctx), crontab: '# none', concurrency: 2, taskList},
       ctx.log,
     );
     t.after(() => lane.stop());
+    await queueJob(ctx.db, 'wait', {});
+    await queueJob(ctx.db, 'wait', {});
+    await eventually('both jobs run', () => finishers.length === 2);
 
-    const stopped = once(events, 'stop');
-    await queueJob(ctx.db, 'loseQueue', {});
-    await stopped;
-    await renameQueue('away', 'graphile_worker');
+    // Both saves wait for this lock, and lose their connections there.
+    const holder = await pool.connect();
+    await holder.query('begin; lock table graphile_worker.jobs');
+    for (const [index, finish] of finishers.entries()) {
+      finish();
+      await eventually(
+        'its save waits',
+        async () =>
+          (await pool.query(`select from ${WAITING}`)).rowCount > index,
+      );
+    }
+    await pool.query(`select pg_terminate_backend(pid) from ${WAITING}`);
+    await eventually('the runner gives up', () =>
+      logLines.some(line => line.includes('Failed to complete')),
+    );
+    holder.release(true);
 
     const echoed = once(events, 'echo');
-    await queueJob(ctx.db, 'echo', {word: 'back'});
+    await eventually('a job is queued', () =>
+      queueJob(ctx.db, 'echo', {word: 'back'}).catch(() => false),
+    );
     assert.deepEqual(await echoed, [{word: 'back'}]);
   },
 );
