@@ -5,26 +5,31 @@ import {Section} from '../layout/Section.jsx';
 import {Text} from '../Text.jsx';
 import {formulaTables} from './formula-words.js';
 
+export function FormulaCard({title, rows, large}) {
+  return (
+    <Card>
+      <Text kind="overline">{title}</Text>
+      <Facts rows={rows} large={large} />
+    </Card>
+  );
+}
+
 // What the designer wrote: formulas, products and aftercare.
-export function RecordDetails({record, large}) {
+export function RecordDetails({record}) {
   const {t} = useWords();
-  const kind = large ? 'lead' : 'body';
   return (
     <>
       {formulaTables(t, record.formulas).map(({title, rows}) => (
-        <Card key={title}>
-          <Text kind="overline">{title}</Text>
-          <Facts rows={rows} large={large} />
-        </Card>
+        <FormulaCard key={title} title={title} rows={rows} />
       ))}
       {record.productsUsed ? (
         <Section title={t('record.products')}>
-          <Text kind={kind}>{record.productsUsed}</Text>
+          <Text>{record.productsUsed}</Text>
         </Section>
       ) : null}
       {record.notes ? (
         <Section title={t('record.notes')}>
-          <Text kind={kind}>{record.notes}</Text>
+          <Text>{record.notes}</Text>
         </Section>
       ) : null}
     </>

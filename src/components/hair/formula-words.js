@@ -18,6 +18,7 @@ function valueText(t, name, value) {
 
 export const formulaTables = (t, formulas) =>
   typesIn(formulas).map(type => ({
+    type,
     title: t(`record.formulaOf.${type}`),
     rows: filledFields(type, formulas[type]).map(name => [
       t(`record.parts.${name}`),

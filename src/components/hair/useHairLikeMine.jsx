@@ -18,7 +18,7 @@ export function useHairLikeMine() {
   function toggle() {
     setIsWanted(!isOn);
     if (!isKnown) {
-      navigation.navigate('HairProfile');
+      navigation.navigate('HairProfile', {focus: 'matching'});
     }
   }
 

@@ -17,10 +17,16 @@ const COLUMNS = 3;
 // `kind` is "photo" or "video".
 export function GallerySheet({kind = 'photo', onPick, onClose}) {
   const {t} = useWords();
-  const {gallery} = useDevice();
+  const {gallery, permissions} = useDevice();
   const [roll, setRoll] = useState(null);
   const [loadMore] = useBusy(async () => {
-    const page = await gallery.list({kind, cursor: roll?.nextCursor});
+    const page = await gallery
+      .list({kind, cursor: roll?.nextCursor})
+      // If the gallery cannot be read, the skeleton must still give way.
+      .catch(problem => {
+        setRoll(roll ?? {items: []});
+        throw problem;
+      });
     setRoll({...page, items: [...(roll?.items ?? []), ...page.items]});
   });
   const loadFirst = useEffectEvent(loadMore);
@@ -63,6 +69,10 @@ export function GallerySheet({kind = 'photo', onPick, onClose}) {
               icon="images-outline"
               title={t('photos.galleryEmpty')}
               text={t('photos.galleryEmptyHint')}
+              action={{
+                label: t('photos.openSettings'),
+                onPress: permissions.openSettings,
+              }}
             />
           ) : (
             <Skeleton shape="grid" />

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {v4 as uuid} from 'uuid';
 import {useFeedback} from '../../hooks/useFeedback.js';
 import {useWords} from '../../hooks/useWords.js';
+import {isPassing} from '../../queries/problems.js';
 import {PHOTO_RATIO, colours, radii} from '../../theme/index.js';
 import {IconButton} from '../controls/IconButton.jsx';
 import {Tap} from '../controls/Tap.jsx';
@@ -14,9 +15,38 @@ import {usePhotoPicker} from './usePhotoPicker.js';
 
 const TILE_WIDTH = 78;
 
+function UploadState({entry: {problem, progress = 0}, onRetry}) {
+  const {t} = useWords();
+  const veil = [StyleSheet.absoluteFill, styles.veil];
+  if (problem) {
+    // A file that was refused would only be refused again.
+    return isPassing(problem) ? (
+      <Tap label={t('photos.retry')} onPress={onRetry} style={veil}>
+        <Icon name="refresh" colour="white" />
+        <Text kind="tag" colour="white">
+          {t('common.retry')}
+        </Text>
+      </Tap>
+    ) : (
+      <View style={veil}>
+        <Icon name="alert-circle" colour="white" />
+      </View>
+    );
+  }
+  const percent = Math.round(progress * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={t('photos.uploading')}
+      aria-valuenow={percent}
+      style={veil}>
+      <Text kind="strong" colour="white">{`${percent}%`}</Text>
+    </View>
+  );
+}
+
 function Tile({entry, place, onRetry, onRemove}) {
   const {t} = useWords();
-  const percent = Math.round((entry.progress ?? 0) * 100);
   return (
     <View>
       <Photo
@@ -24,24 +54,9 @@ function Tile({entry, place, onRetry, onRemove}) {
         uri={entry.url ? undefined : entry.file?.uri}
         width={TILE_WIDTH}
         size="thumb">
-        {entry.file &&
-          !entry.id &&
-          (entry.problem ? (
-            <Tap
-              label={t('photos.retry')}
-              onPress={onRetry}
-              style={[StyleSheet.absoluteFill, styles.veil]}>
-              <Icon name="refresh" colour="white" />
-            </Tap>
-          ) : (
-            <View
-              role="progressbar"
-              aria-label={t('photos.uploading')}
-              aria-valuenow={percent}
-              style={[StyleSheet.absoluteFill, styles.veil]}>
-              <Text kind="strong" colour="white">{`${percent}%`}</Text>
-            </View>
-          ))}
+        {entry.file && !entry.id && (
+          <UploadState entry={entry} onRetry={onRetry} />
+        )}
       </Photo>
       <IconButton
         onPhoto
@@ -134,7 +149,7 @@ export function PhotoField({
 
 const styles = StyleSheet.create({
   tiles: {rowGap: 8},
-  veil: {alignItems: 'center', paddingTop: 24, backgroundColor: colours.scrim},
+  veil: {alignItems: 'center', paddingTop: 20, backgroundColor: colours.scrim},
   add: {
     width: TILE_WIDTH,
     aspectRatio: PHOTO_RATIO,

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useWords} from '../../hooks/useWords.js';
 import {colours, radii} from '../../theme/index.js';
 import {Tap} from '../controls/Tap.jsx';
@@ -10,9 +10,14 @@ import {PhotoLabel, PhotoRibbon} from './OnPhoto.jsx';
 import {OpenablePhoto} from './OpenablePhoto.jsx';
 import {Photo} from './Photo.jsx';
 
+// A narrower screen has no room for a ribbon and a label on one photo.
+const ROOMY_WIDTH = 375;
+
 // One large photo, beside its "before" if it has one, above the other angles.
 export function PhotoStage({photoUrls, beforePhotoUrl, ribbon}) {
   const {t} = useWords();
+  const {width, fontScale} = useWindowDimensions();
+  const hasRoom = width / fontScale >= ROOMY_WIDTH;
   const [chosen, setChosen] = useState(0);
   const shown = Math.min(chosen, photoUrls.length - 1);
   const urls = [...photoUrls, beforePhotoUrl].filter(Boolean);
@@ -32,10 +37,9 @@ export function PhotoStage({photoUrls, beforePhotoUrl, ribbon}) {
           index={shown}
           size={beforePhotoUrl ? 'grid' : 'full'}
           label={t('photos.enlarge')}>
-          {ribbon ? (
-            <PhotoRibbon label={ribbon} />
-          ) : (
-            beforePhotoUrl && <PhotoLabel label={t('photos.after')} />
+          {ribbon && <PhotoRibbon label={ribbon} />}
+          {beforePhotoUrl && (!ribbon || hasRoom) && (
+            <PhotoLabel label={t('photos.after')} />
           )}
         </OpenablePhoto>
       </Columns>

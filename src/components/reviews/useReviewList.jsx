@@ -12,6 +12,7 @@ import {useHairLikeMine} from '../hair/useHairLikeMine.jsx';
 import {Rail} from '../layout/Rail.jsx';
 import {MenuSheet} from '../overlays/MenuSheet.jsx';
 import {EmptyState} from '../states/EmptyState.jsx';
+import {Waiting} from '../states/Loaded.jsx';
 import {TypeChips} from '../TypeChips.jsx';
 import {ReviewCard} from './ReviewCard.jsx';
 import {ReviewSummary} from './ReviewSummary.jsx';
@@ -24,7 +25,8 @@ export function useReviewList({id, displayName}, {skip = false} = {}) {
   const [type, setType] = useState(null);
   const [withPhotos, setWithPhotos] = useState(false);
   const hairLikeMine = useHairLikeMine();
-  const {currentData: summary} = useReviewSummaryQuery({id}, {skip});
+  const summaryQuery = useReviewSummaryQuery({id}, {skip});
+  const summary = summaryQuery.currentData;
   const query = useReviewsInfiniteQuery(
     {id, sort, type, withPhotos, ...hairLikeMine.filters},
     {skip},
@@ -87,10 +89,18 @@ export function useReviewList({id, displayName}, {skip = false} = {}) {
     );
 
   return {
-    query,
+    query: {
+      ...query,
+      refetch: () => Promise.all([query.refetch(), summaryQuery.refetch()]),
+    },
     Item: ReviewCard,
     itemProps: {designerName: displayName},
-    header,
+    header:
+      !summary && query.currentData ? (
+        <Waiting inline query={summaryQuery} skeleton="paragraph" />
+      ) : (
+        header
+      ),
     empty,
     skeleton: 'paragraphs',
   };

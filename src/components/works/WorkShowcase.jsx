@@ -8,7 +8,7 @@ import {Tag} from '../Tag.jsx';
 import {Text} from '../Text.jsx';
 
 // A work as customers see it: on its page, and when she is asked to be in one.
-export function WorkShowcase({work}) {
+export function WorkShowcase({work, hasTitle}) {
   const {t, language} = useWords();
   const {caption, styleTags} = work;
   return (
@@ -18,6 +18,7 @@ export function WorkShowcase({work}) {
         beforePhotoUrl={work.beforePhotoUrl}
         ribbon={work.isVerified && t('work.verified')}
       />
+      {hasTitle && <Text kind="heading">{work.title}</Text>}
       {caption ? <Text>{caption}</Text> : null}
       {styleTags.length > 0 && (
         <Row wrap gap={6}>

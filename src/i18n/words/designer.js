@@ -3,6 +3,7 @@ export default {
   book: ['Book', '예약하기'],
   bookAt: ['Book {{name}}, free {{when}}', '{{name}} 예약, {{when}} 가능'],
   bookNamed: ['Book {{name}}', '{{name}} 예약하기'],
+  editProfile: ['Edit profile', '프로필 수정'],
   favourite: ['Favourite {{name}}', '{{name}} 찜하기'],
   former: ['Former designer', '탈퇴한 디자이너'],
   from: ['From', '최저'],
@@ -23,8 +24,8 @@ export default {
     '고객에게는 프로필이 이렇게 보여요.',
   ],
   reviewCount: [
-    {one: '{{count}} review', other: '{{count}} reviews'},
-    '리뷰 {{count}}개',
+    {one: '{{count}} review', other: '{{count, number}} reviews'},
+    '리뷰 {{count, number}}개',
   ],
   typeFrom: ['{{type}} from', '{{type}} 최저'],
   verified: ['Verified', '인증'],

@@ -2,8 +2,9 @@ export default {
   addDetails: ['Add details', '내용 추가'],
   addIfYouLike: [
     '{{visit}}. Add details if you like.',
-    '{{visit}}. 원하면 내용을 더해 주세요.',
+    '{{visit}} · 자세한 내용은 선택이에요.',
   ],
+  afterPhotos: ['After photos', '시술 후 사진'],
   agree: ['Agree', '동의'],
   ask: ['Ask {{name}}', '{{name}}님께 요청'],
   asked: ['{{name}} has been asked', '{{name}}님께 요청했어요'],
@@ -19,7 +20,7 @@ export default {
   deleteAll: ['Delete everything', '모두 삭제'],
   deleteBody: [
     'It and its photos go for everyone, the designer too. The booking and your review stay.',
-    '기록과 사진이 디자이너에게서도 사라져요. 예약 내역과 리뷰는 남아요.',
+    '기록과 사진이 삭제되고 디자이너도 볼 수 없어요. 예약 내역과 리뷰는 남아요.',
   ],
   deleted: ['Record deleted', '기록을 삭제했어요'],
   deleteKeep: [
@@ -42,7 +43,7 @@ export default {
     '{{date}}에 디자이너가 수정함',
   ],
   form: ['Service record', '시술 기록'],
-  howItHeld: ['How did it hold?', '유지는 어땠나요?'],
+  howItHeld: ['How did it hold?', '시술 후 어땠나요?'],
   irritatedBody: [
     'Your next designer reads that note first. If the irritation lasts, see a doctor.',
     '다음 디자이너가 가장 먼저 읽는 메모예요. 증상이 계속되면 병원에 가 보세요.',
@@ -54,14 +55,22 @@ export default {
   later: ['Later', '나중에'],
   nextVisit: ['Next visit', '다음 방문'],
   noBleach: ['None', '안 함'],
+  noDetailsYet: [
+    'Saved for you when the visit was completed. {{name}} can add the formula, aftercare and photos until {{date}}.',
+    '시술이 끝나 자동으로 저장됐어요. {{name}} 디자이너가 {{date}}까지 레시피와 관리법, 사진을 추가할 수 있어요.',
+  ],
   notes: ['Notes and aftercare', '메모와 관리법'],
   open: ['Open the hair record', '헤어 기록 보기'],
   openUntil: [
     'You can add to this until {{when}}.',
-    '{{when}}까지 내용을 더할 수 있어요.',
+    '{{when}}까지 내용을 추가할 수 있어요.',
   ],
   ownPart: ['Your note and photos', '내 메모와 사진'],
   ownPartNote: ['Only you see these.', '나만 볼 수 있어요.'],
+  photosFirst: [
+    'Add after photos, and you can ask {{name}} to show them in your portfolio as a Verified visit.',
+    '시술 후 사진을 넣으면 {{name}}님께 방문 인증 작품 공개를 요청할 수 있어요.',
+  ],
   photosHint: [
     'Private to {{name}} and you.',
     '{{name}}님과 나만 볼 수 있어요.',
@@ -151,7 +160,7 @@ export default {
   },
   outcomes: {
     held_well: ['Held well', '오래 유지됐어요'],
-    faded_early: ['Faded early', '금방 빠졌어요'],
+    faded_early: ['Faded early', '오래 못 갔어요'],
     irritated: ['Scalp was irritated', '두피가 따가웠어요'],
   },
   parts: {

@@ -47,8 +47,12 @@ function ProfileFooter({designerId}) {
   const account = useAccount();
   if (account.id === designerId) {
     return (
-      <Footer>
-        <Hint icon="eye-outline" text={t('designer.ownView')} />
+      <Footer above={<Hint icon="eye-outline" text={t('designer.ownView')} />}>
+        <Button
+          kind="outline"
+          label={t('designer.editProfile')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
       </Footer>
     );
   }

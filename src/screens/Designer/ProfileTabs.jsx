@@ -15,7 +15,7 @@ const SPACE_AROUND_INTRO = 24;
 
 // One list serves all three tabs, so the intro scrolls away and the tabs then stay.
 export function ProfileTabs({designer, isPastIntro, onPastIntro}) {
-  const {t} = useWords();
+  const {t, format} = useWords();
   const list = useRef(null);
   const tabsOffset = useRef(Infinity);
   const [tab, setTab] = useState('portfolio');
@@ -48,7 +48,7 @@ export function ProfileTabs({designer, isPastIntro, onPastIntro}) {
       tabs={Object.keys(lists)}
       value={tab}
       labelOf={name =>
-        `${t(`designer.tabs.${name}`)} ${counts[name] || ''}`.trim()
+        `${t(`designer.tabs.${name}`)} ${counts[name] ? format.number(counts[name]) : ''}`.trim()
       }
       onChange={changeTab}
     />

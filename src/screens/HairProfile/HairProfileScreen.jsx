@@ -2,6 +2,8 @@ import {GENDERS} from '@gyeol/domain/accounts';
 import {HAIR_TRAITS, SCALP_CONDITIONS} from '@gyeol/domain/hair';
 import {ALLERGY_NOTE} from '@gyeol/domain/hair-profile';
 import {useRoute} from '@react-navigation/native';
+import {useState} from 'react';
+import {Banner} from '../../components/Banner.jsx';
 import {OptionCard} from '../../components/controls/OptionCard.jsx';
 import {ChoiceField} from '../../components/forms/ChoiceField.jsx';
 import {FormPage} from '../../components/forms/FormPage.jsx';
@@ -60,15 +62,37 @@ function TreatmentHistory() {
   );
 }
 
+function AllergyFields({form, autoFocus}) {
+  const {t} = useWords();
+  return (
+    <Card>
+      <TextField
+        form={form}
+        name="text"
+        autoFocus={autoFocus}
+        label={t('hair.allergies')}
+        placeholder={t('hair.allergiesExample')}
+      />
+      <ToggleField
+        form={form}
+        name="consent"
+        label={t('hair.consent')}
+        note={t('hair.consentNote')}
+      />
+    </Card>
+  );
+}
+
 function HairProfileForm({profile, allergies}) {
   const {t} = useWords();
   const finish = useSavedAndBack();
-  const {params} = useRoute();
+  const {focus} = useRoute().params ?? {};
   const [saveProfile] = useSaveHairProfileMutation();
   const [saveAllergies] = useSaveAllergiesMutation();
+  const [opened] = useState(() => filledFrom(profile, BLANK));
   const form = useForm({
     initial: {
-      ...filledFrom(profile, BLANK),
+      ...opened,
       text: allergies ?? '',
       consent: allergies !== null,
     },
@@ -83,13 +107,19 @@ function HairProfileForm({profile, allergies}) {
       if (text !== (allergies ?? '')) {
         await saveAllergies({text, consent}).unwrap();
       }
-      await finish(saveProfile(traits));
+      // The form may have opened on an old copy, so only her changes are sent.
+      const changes = Object.entries(traits).filter(
+        ([name, value]) => value !== opened[name],
+      );
+      await finish(saveProfile(Object.fromEntries(changes)));
     },
   });
   const {scalp} = form.values;
 
   return (
     <FormPage form={form} action={t('common.save')}>
+      {focus === 'allergies' && <AllergyFields form={form} autoFocus />}
+      {focus === 'matching' && <Banner text={t('hair.neededToMatch')} />}
       {Object.keys(HAIR_TRAITS).map(trait => (
         <TraitField key={trait} form={form} trait={trait} />
       ))}
@@ -112,21 +142,7 @@ function HairProfileForm({profile, allergies}) {
         options={GENDERS}
         labelOf={gender => t(`hair.genders.${gender}`)}
       />
-      <Card>
-        <TextField
-          form={form}
-          name="text"
-          autoFocus={params?.focus === 'allergies'}
-          label={t('hair.allergies')}
-          placeholder={t('hair.allergiesExample')}
-        />
-        <ToggleField
-          form={form}
-          name="consent"
-          label={t('hair.consent')}
-          note={t('hair.consentNote')}
-        />
-      </Card>
+      {focus !== 'allergies' && <AllergyFields form={form} />}
       <TreatmentHistory />
     </FormPage>
   );

@@ -2,7 +2,8 @@ import {TREATMENT_TYPES, lastDates} from '@gyeol/domain/hair-profile';
 import {useState} from 'react';
 import {Banner} from '../../components/Banner.jsx';
 import {Button} from '../../components/controls/Button.jsx';
-import {RecordDetails} from '../../components/hair/RecordDetails.jsx';
+import {formulaTables} from '../../components/hair/formula-words.js';
+import {FormulaCard} from '../../components/hair/RecordDetails.jsx';
 import {Body} from '../../components/layout/Body.jsx';
 import {Facts} from '../../components/layout/Facts.jsx';
 import {Row} from '../../components/layout/Row.jsx';
@@ -13,7 +14,7 @@ import {Text} from '../../components/Text.jsx';
 import {useHairProfile, useHairRecords} from '../../hooks/useKept.js';
 import {useNow} from '../../hooks/useNow.js';
 import {useWords} from '../../hooks/useWords.js';
-import {dayAgoText, traitRows} from '../../i18n/phrases.js';
+import {dayAgoText, dotted, traitRows} from '../../i18n/phrases.js';
 import {useAllergiesQuery} from '../../queries/hair-profile.js';
 
 function AllergyReveal() {
@@ -43,13 +44,27 @@ function AllergyReveal() {
 }
 
 // The latest formula of each type, whichever visit it came from.
-const latestFormulas = records =>
-  Object.assign({}, ...[...records].reverse().map(({formulas}) => formulas));
+function LatestFormulas() {
+  const {t, format} = useWords();
+  const {data: records = []} = useHairRecords();
+  const tables = records.flatMap(({formulas, visitedAt}) =>
+    formulaTables(t, formulas).map(table => ({...table, visitedAt})),
+  );
+  return tables
+    .filter(table => table === tables.find(({type}) => type === table.type))
+    .map(({type, title, rows, visitedAt}) => (
+      <FormulaCard
+        key={type}
+        large
+        title={dotted([title, format.date(visitedAt)])}
+        rows={rows}
+      />
+    ));
+}
 
 export function SalonCardScreen() {
   const {t, format} = useWords();
   const now = useNow();
-  const {data: records = []} = useHairRecords();
   return (
     <Screen title={t('myStyle.showInSalon')}>
       <Loaded query={useHairProfile()} skeleton="paragraphs">
@@ -76,10 +91,7 @@ export function SalonCardScreen() {
               </Wash>
               <AllergyReveal />
               <Facts large rows={traitRows(t, profile)} />
-              <RecordDetails
-                large
-                record={{formulas: latestFormulas(records)}}
-              />
+              <LatestFormulas />
             </Body>
           );
         }}

@@ -51,10 +51,10 @@ function RecordCard({record}) {
   );
 }
 
-function Moment({item: {day, record, entry}}) {
+function Moment({item: {id, day, record, entry}, lastId}) {
   const {t, format} = useWords();
   return (
-    <TimelineItem when={format.date(day)}>
+    <TimelineItem when={format.date(day)} isLast={id === lastId}>
       {record ? (
         <RecordCard record={record} />
       ) : (
@@ -97,18 +97,20 @@ export function HairHistory() {
   const open = useOverlays();
   const [type, setType] = useState(null);
   const query = useHairRecords();
-  const treatments = useHairProfile().data?.treatments ?? [];
+  const profileQuery = useHairProfile();
+  const treatments = profileQuery.data?.treatments ?? [];
   const moments = query.data && momentsOf(query.data, treatments);
+  const shown = moments?.filter(({types}) => !type || types.includes(type));
 
   return (
     <QueryList
       query={{
         ...query,
-        currentData: moments?.filter(
-          ({types}) => !type || types.includes(type),
-        ),
+        currentData: shown,
+        refetch: () => Promise.all([query.refetch(), profileQuery.refetch()]),
       }}
       Item={Moment}
+      itemProps={{lastId: shown?.at(-1)?.id}}
       gap={0}
       header={
         <>
@@ -127,16 +129,28 @@ export function HairHistory() {
         </>
       }
       empty={
-        <EmptyState
-          icon="time-outline"
-          title={t('myStyle.noHistory')}
-          text={t('myStyle.noHistoryHint')}
-          action={{
-            kind: 'tinted',
-            label: t('myStyle.addEarlier'),
-            onPress: () => open(TreatmentSheet),
-          }}
-        />
+        type ? (
+          <EmptyState
+            icon="funnel-outline"
+            title={t('hair.noneOfType')}
+            action={{
+              kind: 'tinted',
+              label: t('common.showAll'),
+              onPress: () => setType(null),
+            }}
+          />
+        ) : (
+          <EmptyState
+            icon="time-outline"
+            title={t('myStyle.noHistory')}
+            text={t('myStyle.noHistoryHint')}
+            action={{
+              kind: 'tinted',
+              label: t('myStyle.addEarlier'),
+              onPress: () => open(TreatmentSheet),
+            }}
+          />
+        )
       }
     />
   );

@@ -3,7 +3,7 @@ import {Hint} from '../../components/Hint.jsx';
 import {ConfirmSheet} from '../../components/overlays/ConfirmSheet.jsx';
 import {MenuSheet} from '../../components/overlays/MenuSheet.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
-import {QueryList} from '../../components/states/QueryList.jsx';
+import {QueryList, itemsOf} from '../../components/states/QueryList.jsx';
 import {WORK_GRID} from '../../components/works/WorkTile.jsx';
 import {useOverlays} from '../../hooks/useOverlays.js';
 import {useWords} from '../../hooks/useWords.js';
@@ -24,6 +24,7 @@ export function OwnWorks({adding}) {
   const {t} = useWords();
   const open = useOverlays();
   const navigation = useNavigation();
+  const query = useOwnWorksInfiniteQuery();
   const [moveWork] = useMoveWorkMutation();
   const [deleteWork] = useDeleteWorkMutation();
 
@@ -35,6 +36,15 @@ export function OwnWorks({adding}) {
       isDestructive: true,
       onConfirm: () => deleteWork({id}).unwrap(),
     });
+
+  function movesOf(id) {
+    const works = itemsOf(query.data);
+    const isLast = works.at(-1).id === id && !query.hasNextPage;
+    return [
+      ...(works[0].id === id ? [] : ['first', 'earlier']),
+      ...(isLast ? [] : ['later', 'last']),
+    ];
+  }
 
   const manage = ({id, title, isVerified}) =>
     open(MenuSheet, {
@@ -50,8 +60,8 @@ export function OwnWorks({adding}) {
           label: t('common.edit'),
           onPress: () => navigation.navigate('EditWork', {id}),
         },
-        ...Object.entries(MOVE_ICONS).map(([to, icon]) => ({
-          icon,
+        ...movesOf(id).map(to => ({
+          icon: MOVE_ICONS[to],
           label: t(`work.moves.${to}`),
           onPress: () => moveWork({id, to}).unwrap(),
         })),
@@ -67,7 +77,7 @@ export function OwnWorks({adding}) {
   return (
     <QueryList
       {...WORK_GRID}
-      query={useOwnWorksInfiniteQuery()}
+      query={query}
       itemProps={{onPress: manage}}
       header={<Hint text={t('work.orderHint')} />}
       empty={

@@ -13,8 +13,8 @@ export function DesignersRecord({record, children}) {
   const navigation = useNavigation();
   const {id, publication, customerName: name} = record;
   const isOpen = mayAddDetails(record, useNow());
-  const mayAsk =
-    record.mayAskToPublish && !publication && record.photoUrls.length > 0;
+  const mayAsk = record.mayAskToPublish && !publication;
+  const hasPhotos = record.photoUrls.length > 0;
   return (
     <>
       <Body gap={16}>
@@ -26,7 +26,13 @@ export function DesignersRecord({record, children}) {
             text={t(`record.forDesigner.${publication.status}`, {name})}
           />
         )}
-        {mayAsk && (
+        {mayAsk && !hasPhotos && isOpen && (
+          <Banner
+            icon="shield-checkmark-outline"
+            text={t('record.photosFirst', {name})}
+          />
+        )}
+        {mayAsk && hasPhotos && (
           <Button
             kind="tinted"
             icon="shield-checkmark-outline"

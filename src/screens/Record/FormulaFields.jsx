@@ -3,11 +3,12 @@ import {TYPE_NAMES} from '@gyeol/domain/style-terms';
 import {ChoiceField} from '../../components/forms/ChoiceField.jsx';
 import {TextField} from '../../components/forms/TextField.jsx';
 import {Columns} from '../../components/layout/Columns.jsx';
+import {Row} from '../../components/layout/Row.jsx';
 import {Stack} from '../../components/layout/Stack.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useWords} from '../../hooks/useWords.js';
 
-export function FormulaFields({form, type}) {
+export function FormulaFields({form, type, action}) {
   const {t, language} = useWords();
   const propsOf = part => ({
     form,
@@ -21,7 +22,10 @@ export function FormulaFields({form, type}) {
   const title = TYPE_NAMES[type][language];
   return (
     <Stack gap={12} role="group" aria-label={title}>
-      <Text kind="heading">{title}</Text>
+      <Row spread>
+        <Text kind="heading">{title}</Text>
+        {action}
+      </Row>
       {partsOfKind('text').map(part => (
         <TextField key={part} {...propsOf(part)} />
       ))}

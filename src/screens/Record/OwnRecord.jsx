@@ -1,4 +1,8 @@
-import {OUTCOMES} from '@gyeol/domain/hair-records';
+import {
+  OUTCOMES,
+  detailsDeadlineOf,
+  mayAddDetails,
+} from '@gyeol/domain/hair-records';
 import {useNavigation} from '@react-navigation/native';
 import {Banner} from '../../components/Banner.jsx';
 import {BookAgainButton} from '../../components/bookings/BookAgainButton.jsx';
@@ -11,6 +15,7 @@ import {PhotoStrip} from '../../components/photos/PhotoStrip.jsx';
 import {ReviewButton} from '../../components/reviews/ReviewButton.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useBusy} from '../../hooks/useBusy.js';
+import {useNow} from '../../hooks/useNow.js';
 import {useOverlays} from '../../hooks/useOverlays.js';
 import {useWords} from '../../hooks/useWords.js';
 import {useAnnotateRecordMutation} from '../../queries/records.js';
@@ -52,6 +57,8 @@ export function OwnRecord({record, children}) {
   const open = useOverlays();
   const {ownNote, ownPhotoUrls, dueOn, designerId} = record;
   const hasOwnPart = ownNote !== '' || ownPhotoUrls.length > 0;
+  const mayGrow =
+    mayAddDetails(record, useNow()) && designerId && !record.detailedAt;
   const ownTitle = t('record.ownPart');
 
   return (
@@ -59,6 +66,16 @@ export function OwnRecord({record, children}) {
       <Body gap={16}>
         <PublicationConsent record={record} />
         {children}
+        {mayGrow && (
+          <Banner
+            tone="quiet"
+            icon="checkmark-circle-outline"
+            text={t('record.noDetailsYet', {
+              name: record.designerName,
+              date: format.shortDate(detailsDeadlineOf(record)),
+            })}
+          />
+        )}
         <Outcome record={record} />
         <Section
           title={ownTitle}

@@ -1,6 +1,7 @@
 import {Banner} from '../../components/Banner.jsx';
 import {Button} from '../../components/controls/Button.jsx';
 import {Hint} from '../../components/Hint.jsx';
+import {Facts} from '../../components/layout/Facts.jsx';
 import {Footer} from '../../components/layout/Footer.jsx';
 import {Sheet} from '../../components/overlays/Sheet.jsx';
 import {VisitReview} from '../../components/works/VisitReview.jsx';
@@ -12,7 +13,7 @@ import {useAnswerPublicationMutation} from '../../queries/records.js';
 import {useReviewQuery} from '../../queries/reviews.js';
 
 function ConsentSheet({
-  record: {publication, designerName: name, review},
+  record: {publication, designerName: name, review, services},
   onClose,
 }) {
   const {t} = useWords();
@@ -21,6 +22,7 @@ function ConsentSheet({
     {id: review?.id},
     {skip: !review || review.isGone},
   ).data;
+  const service = services.find(({id}) => id === publication.work.serviceId);
   const answer = status =>
     answerPublication({id: publication.id, status}).unwrap().then(onClose);
 
@@ -48,6 +50,7 @@ function ConsentSheet({
     <Sheet title={publication.work.title} footer={footer} onClose={onClose}>
       <Banner icon="eye-outline" text={t('record.consentHint', {name})} />
       <WorkShowcase work={{...publication.work, isVerified: true}} />
+      <Facts rows={[[t('work.service'), service.name]]} />
       {ownReview && <VisitReview review={ownReview} />}
     </Sheet>
   );

@@ -5,8 +5,9 @@ import {
   NEXT_VISIT_WEEKS,
   RECORD_FIELDS,
 } from '@gyeol/domain/hair-records';
+import {useNavigation} from '@react-navigation/native';
 import {Banner} from '../../components/Banner.jsx';
-import {Button} from '../../components/controls/Button.jsx';
+import {Chip} from '../../components/controls/Chip.jsx';
 import {Link} from '../../components/controls/Link.jsx';
 import {ChoiceField} from '../../components/forms/ChoiceField.jsx';
 import {FormPage} from '../../components/forms/FormPage.jsx';
@@ -19,9 +20,9 @@ import {
 } from '../../components/photos/photo-entries.js';
 import {PhotoField} from '../../components/photos/PhotoField.jsx';
 import {Loaded} from '../../components/states/Loaded.jsx';
+import {useFeedback} from '../../hooks/useFeedback.js';
 import {filledFrom, useForm} from '../../hooks/useForm.js';
 import {useFresh} from '../../hooks/useFresh.js';
-import {useSavedAndBack} from '../../hooks/useSavedAndBack.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 import {
@@ -44,7 +45,8 @@ const formulaRules = types =>
 
 function DetailsForm({record}) {
   const {t, format} = useWords();
-  const finish = useSavedAndBack();
+  const navigation = useNavigation();
+  const feedback = useFeedback();
   const [addDetails] = useAddRecordDetailsMutation();
   const {id, serviceTypes, lastTime, publication, customerName: name} = record;
   const form = useForm({
@@ -59,10 +61,21 @@ function DetailsForm({record}) {
       photoIds: photoIdsField(),
       beforePhotoId: photoIdField(),
     },
-    onSubmit: values => finish(addDetails({...values, id})),
+    async onSubmit(values) {
+      await addDetails({...values, id}).unwrap();
+      feedback.succeeded(t('common.saved'));
+      navigation.popTo('Record', {id});
+    },
   });
-  const repeat = () =>
-    Object.entries(lastTime).forEach(entry => form.set(...entry));
+
+  // What last time left blank does not wipe what was typed today.
+  function repeat() {
+    const {formulas, ...rest} = lastTime;
+    form.set('formulas', typed => ({...typed, ...formulas}));
+    Object.entries(rest)
+      .filter(([, value]) => value)
+      .forEach(entry => form.set(...entry));
+  }
   const isPublished = publication && publication.status !== 'refused';
 
   return (
@@ -77,23 +90,29 @@ function DetailsForm({record}) {
           ]),
         })}
       />
-      {lastTime && (
-        <Button
-          small
-          kind="tinted"
-          icon="copy-outline"
-          label={t('record.sameAsLast')}
-          onPress={repeat}
+      {serviceTypes.map((type, index) => (
+        <FormulaFields
+          key={type}
+          form={form}
+          type={type}
+          action={
+            index === 0 &&
+            lastTime && (
+              <Chip
+                isOn
+                icon="copy-outline"
+                label={t('record.sameAsLast')}
+                onPress={repeat}
+              />
+            )
+          }
         />
-      )}
-      {serviceTypes.map(type => (
-        <FormulaFields key={type} form={form} type={type} />
       ))}
       <PhotoField
         form={form}
         name="photoIds"
         max={MOST_RECORD_PHOTOS}
-        label={t('photos.photos')}
+        label={t('record.afterPhotos')}
         hint={
           isPublished
             ? t('record.photosPublished')

@@ -16,6 +16,9 @@ import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 import {useWorkQuery} from '../../queries/portfolio.js';
 
+// The header may cut a longer title short, so the page repeats it.
+const SHORT_TITLE = 14;
+
 function Actions({work: {id, title, imageUrl, designerId}}) {
   const account = useAccount();
   const reportOption = useReportOption('work', id);
@@ -32,10 +35,10 @@ function Actions({work: {id, title, imageUrl, designerId}}) {
   );
 }
 
-function BookLook({work: {id, designerId, service}}) {
+function WorkFooter({work: {id, designerId, service, isVerified}}) {
   const {t, format} = useWords();
   const navigation = useNavigation();
-  const isCustomer = useAccount().role === 'customer';
+  const account = useAccount();
   const isOnMenu = !service.archivedAt;
   const book = () =>
     navigation.navigate('Booking', {
@@ -50,7 +53,18 @@ function BookLook({work: {id, designerId, service}}) {
       above={
         !isOnMenu && <Hint text={t('work.serviceGone', {name: service.name})} />
       }>
-      <Button label={t('work.book')} disabled={!isCustomer} onPress={book} />
+      {account.id === designerId && !isVerified ? (
+        <Button
+          label={t('work.edit')}
+          onPress={() => navigation.navigate('EditWork', {id})}
+        />
+      ) : (
+        <Button
+          label={t('work.book')}
+          disabled={account.role !== 'customer'}
+          onPress={book}
+        />
+      )}
     </Footer>
   );
 }
@@ -64,11 +78,14 @@ export function WorkScreen({route: {params}}) {
         {() => (
           <>
             <Body gap={12}>
-              <WorkShowcase work={work} />
+              <WorkShowcase
+                work={work}
+                hasTitle={work.title.length > SHORT_TITLE}
+              />
               <DesignerLink designer={work.designer} />
               {work.review && <VisitReview review={work.review} />}
             </Body>
-            <BookLook work={work} />
+            <WorkFooter work={work} />
           </>
         )}
       </Loaded>
