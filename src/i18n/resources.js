@@ -27,7 +27,7 @@ export const LANGUAGE_NAMES = {ko: '한국어', en: 'English'};
 
 // Each text is [English, Korean], side by side so that they change together.
 // English that depends on a count is {one, other}.
-export const WORDS = {
+const WORDS = {
   account,
   appointment,
   booking,

@@ -151,6 +151,7 @@ export default {
     'A review can be edited only for 30 days.',
     '리뷰는 30일 안에만 수정할 수 있어요.',
   ],
+  schedule_collision: ['This collides with bookings.', '이미 잡힌 예약과 겹쳐요.'],
   server_error: [
     'Something went wrong on our side. Please try again.',
     '문제가 생겼어요. 다시 시도해 주세요.',
