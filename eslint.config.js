@@ -77,6 +77,25 @@ export default [
     },
   },
   {
+    // A browser has these, and a phone doesn't.
+    files: ['src/**', 'domain/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'Intl',
+        'structuredClone',
+        'window',
+        'document',
+        'localStorage',
+      ],
+      'no-restricted-properties': [
+        'error',
+        {property: 'toSorted'},
+        {property: 'groupBy'},
+      ],
+    },
+  },
+  {
     files: ['*.{js,cjs}', '{server,dev,test,bench,scripts}/**'],
     ignores: ['index.js'],
     languageOptions: {globals: globals.node},

@@ -1,5 +1,5 @@
 import {Text as NativeText, StyleSheet} from 'react-native';
-import {colours, textStyles} from '../theme/index.js';
+import {LARGEST_TEXT_SCALE, colours, textStyles} from '../theme/index.js';
 
 export function Text({
   kind = 'body',
@@ -16,7 +16,7 @@ export function Text({
     <NativeText
       numberOfLines={lines}
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       style={[
         textStyles[kind],
         colour && {color: colours[colour]},

@@ -1,3 +1,4 @@
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import {useToast} from 'react-native-toast-notifications';
 import {useDevice} from './useDevice.js';
 import {useWords} from './useWords.js';
@@ -9,7 +10,8 @@ export function useFeedback() {
 
   function say(message) {
     toast.hideAll();
-    toast.show(message);
+    toast.show(message, {placement: Keyboard.isVisible() ? 'top' : 'bottom'});
+    AccessibilityInfo.announceForAccessibility(message);
   }
 
   return {

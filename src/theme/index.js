@@ -57,6 +57,8 @@ export const textStyles = StyleSheet.create({
   heading: face('bold', 18, 24, 'ink'),
   name: face('bold', 16, 22, 'ink'),
   lead: face('regular', 16, 23, 'ink'),
+  // On iOS, a line height sinks and clips the text of a one-line input.
+  input: face('regular', 16, undefined, 'ink'),
   strong: face('bold', 14, 20, 'ink'),
   label: face('medium', 14, 20, 'ink'),
   body: face('regular', 14, 20, 'body'),
@@ -70,6 +72,7 @@ export const textStyles = StyleSheet.create({
   },
 });
 
+export const LARGEST_TEXT_SCALE = 1.6;
 export const GUTTER = 16;
 export const TOUCH_TARGET = 44;
 export const PHOTO_RATIO = 3 / 4;

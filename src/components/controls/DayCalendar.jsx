@@ -1,3 +1,4 @@
+import {addDays, weekdayOf} from '@gyeol/domain/korean-time';
 import {createContext, useContext, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Calendar} from 'react-native-calendars';
@@ -58,6 +59,11 @@ function Day({date: {dateString: day}}) {
     isOpen,
     onChange,
   } = useContext(CalendarContext);
+  const sunday = addDays(day, -weekdayOf(day));
+  // A week with nothing to pick would only push what follows off the screen.
+  if (addDays(sunday, 6) < min || sunday > max) {
+    return null;
+  }
   const isOutside = day < min || day > max;
   return (
     <DayButton

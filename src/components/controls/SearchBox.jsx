@@ -1,6 +1,12 @@
 import {StyleSheet, TextInput} from 'react-native';
 import {useWords} from '../../hooks/useWords.js';
-import {TOUCH_TARGET, colours, radii, textStyles} from '../../theme/index.js';
+import {
+  LARGEST_TEXT_SCALE,
+  TOUCH_TARGET,
+  colours,
+  radii,
+  textStyles,
+} from '../../theme/index.js';
 import {Icon} from '../Icon.jsx';
 import {Row} from '../layout/Row.jsx';
 import {IconButton} from './IconButton.jsx';
@@ -18,7 +24,8 @@ export function SearchBox({value, placeholder, onClear, ...props}) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[textStyles.lead, searchBoxStyles.input]}
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+        style={[textStyles.input, searchBoxStyles.input]}
         {...props}
       />
       {value !== '' && (

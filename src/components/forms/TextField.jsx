@@ -1,7 +1,7 @@
 import {countCharacters} from '@gyeol/domain/fields';
 import {useState} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
-import {colours, textStyles} from '../../theme/index.js';
+import {LARGEST_TEXT_SCALE, colours, textStyles} from '../../theme/index.js';
 import {Text} from '../Text.jsx';
 import {Field, fieldStyles} from './Field.jsx';
 
@@ -33,12 +33,14 @@ export function TextField({form, name, label, hint, ...props}) {
         aria-label={label}
         value={value}
         multiline={multiline}
+        scrollEnabled={!multiline}
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         placeholderTextColor={colours.quiet}
         onChangeText={text => form.set(name, text)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
-          textStyles.lead,
+          multiline ? textStyles.lead : textStyles.input,
           fieldStyles.box,
           styles.input,
           multiline && styles.tall,

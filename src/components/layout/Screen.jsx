@@ -12,7 +12,10 @@ export function Screen({title, isTab, onBack, actions, header, children}) {
     paddingBottom: isTab ? 0 : insets.bottom,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-safeArea.paddingBottom}
+      style={styles.screen}>
       <View style={[styles.screen, safeArea]}>
         <OfflineBanner />
         {header ?? (

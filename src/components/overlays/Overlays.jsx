@@ -27,7 +27,10 @@ export function Overlays({children}) {
 
   return (
     <OverlayContext value={open}>
-      <View style={styles.screen} aria-hidden={overlays.length > 0}>
+      <View
+        collapsable={false}
+        style={styles.screen}
+        aria-hidden={overlays.length > 0}>
         {children}
       </View>
       {overlays.length > 0 && (

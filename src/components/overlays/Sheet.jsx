@@ -50,6 +50,7 @@ export function Sheet({title, isTall, footer, onClose, children}) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.scrim, {paddingTop: insets.top + 32}]}>
       <Pressable
         aria-hidden
