@@ -1,7 +1,20 @@
 import {useMemo} from 'react';
 import NativeVideo from 'react-native-video';
 
-export function Video({uri, ...props}) {
+// Muted, it leaves her music playing. Unmuted, it is heard in silent mode too.
+export function Video({uri, muted, ...props}) {
   const source = useMemo(() => ({uri}), [uri]);
-  return <NativeVideo source={source} resizeMode="contain" repeat {...props} />;
+  return (
+    <NativeVideo
+      source={source}
+      resizeMode="contain"
+      repeat
+      muted={muted}
+      disableFocus={muted}
+      mixWithOthers={muted ? 'mix' : 'duck'}
+      ignoreSilentSwitch="ignore"
+      shutterColor="transparent"
+      {...props}
+    />
+  );
 }
