@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import NativeVideo from 'react-native-video';
+import {Video as NativeVideo} from 'react-native-video';
 
 // Muted, it leaves her music playing. Unmuted, it is heard in silent mode too.
 export function Video({uri, muted, ...props}) {
