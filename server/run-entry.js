@@ -6,8 +6,7 @@ import {createS3Files} from './providers/s3-files.js';
 import {SetupError, readSettings} from './settings.js';
 
 async function openResources() {
-  // npm runs this in server/, so that is where .env is read. The root's .env
-  // is compiled into the phone app, and must never hold a secret.
+  // npm runs this in server/, so that is where .env is read.
   dotenv.config({quiet: true});
   const settings = readSettings(process.env);
   const log = createLog(settings.logLevel);
