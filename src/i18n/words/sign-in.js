@@ -18,8 +18,8 @@ export default {
     '내 머릿결을 아는\n디자이너를 찾아요',
   ],
   identityText: [
-    'Everyone on Gyeol is a real person, aged 14 or over. The agency tells us your name and birth date. Other members see neither.',
-    '결은 만 14세 이상, 본인 인증을 마친 분만 이용해요. 인증 기관에서 이름과 생년월일을 받으며, 다른 회원에게는 보이지 않아요.',
+    'An identity agency checks that it’s you. You do this only once.',
+    '인증 기관에서 본인 여부를 확인해요. 처음 한 번만 하면 돼요.',
   ],
   identityTitle: ['Verify your identity', '본인 인증이 필요해요'],
   lead: [
@@ -47,6 +47,17 @@ export default {
     privacy: ['Privacy', '개인정보 처리방침'],
     guidelines: ['Guidelines', '가이드라인'],
     reviews: ['Review rules', '리뷰 정책'],
+  },
+  promises: {
+    real: [
+      'Everyone on Gyeol is a real person, aged 14 or over.',
+      '결은 본인 인증을 마친 만 14세 이상만 이용해요.',
+    ],
+    little: [
+      'The agency tells us your name and birth date.',
+      '인증 기관에서 이름과 생년월일을 전달받아요.',
+    ],
+    hidden: ['Other members see neither.', '다른 회원에게는 공개되지 않아요.'],
   },
   roleNotes: {
     customer: [

@@ -4,6 +4,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import {OtpInput} from 'react-native-otp-entry';
 import {useDispatch} from 'react-redux';
 import {Banner} from '../../components/Banner.jsx';
+import {Button} from '../../components/controls/Button.jsx';
 import {Link} from '../../components/controls/Link.jsx';
 import {Body} from '../../components/layout/Body.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
@@ -12,6 +13,7 @@ import {Text} from '../../components/Text.jsx';
 import {useFeedback} from '../../hooks/useFeedback.js';
 import {useHardwareBack} from '../../hooks/useHardwareBack.js';
 import {useWords} from '../../hooks/useWords.js';
+import {isPassing} from '../../queries/problems.js';
 import {useVerifyCodeMutation} from '../../queries/sign-in.js';
 import {signedIn, ticketReceived} from '../../store/session.js';
 import {colours, radii, textStyles} from '../../theme/index.js';
@@ -47,19 +49,29 @@ export function CodeStep({email, onResend, onBack, onNewcomer}) {
   const {t, explain} = useWords();
   const dispatch = useDispatch();
   const boxes = useRef(null);
-  const [verifyCode, {error, isLoading}] = useVerifyCodeMutation();
+  const [verifyCode, {error, isLoading, originalArgs, reset}] =
+    useVerifyCodeMutation();
   useHardwareBack(onBack);
 
   async function verify(code) {
-    const {data} = await verifyCode({email, code});
-    if (!data) {
-      boxes.current?.clear();
+    const {data, error: problem} = await verifyCode({email, code});
+    if (problem) {
+      // A code that never reached the server may well be right, so it stays.
+      if (!isPassing(problem)) {
+        boxes.current?.clear();
+      }
     } else if (data.token) {
       dispatch(signedIn(data));
     } else {
       dispatch(ticketReceived(data.ticket));
       onNewcomer();
     }
+  }
+
+  async function startAfresh() {
+    await onResend();
+    reset();
+    boxes.current?.clear();
   }
 
   return (
@@ -97,7 +109,13 @@ export function CodeStep({email, onResend, onBack, onNewcomer}) {
             text={explain(error)}
           />
         )}
-        <ResendLink onResend={onResend} />
+        {error && isPassing(error) && (
+          <Button
+            label={t('common.retry')}
+            onPress={() => verify(originalArgs.code)}
+          />
+        )}
+        <ResendLink onResend={startAfresh} />
       </Body>
     </Screen>
   );

@@ -15,7 +15,10 @@ import {useSignUpMutation} from '../../queries/sign-in.js';
 import {signedIn} from '../../store/session.js';
 import {LegalLinks} from './LegalLinks.jsx';
 
-export function DetailsStep({ticket, legalName}) {
+// No change to the form can mend these.
+const ENDS_SIGN_UP = ['ticket_expired', 'already_registered'];
+
+export function DetailsStep({ticket, legalName, onRefused}) {
   const {t, language} = useWords();
   const dispatch = useDispatch();
   const [signUp] = useSignUpMutation();
@@ -31,8 +34,16 @@ export function DetailsStep({ticket, legalName}) {
       regionCode: DISTRICT_CODE,
       acceptsTerms: mustBe(Boolean, 'consent_needed'),
     },
-    onSubmit: async values =>
-      dispatch(signedIn(await signUp({...values, ticket, language}).unwrap())),
+    async onSubmit(values) {
+      const {data, error} = await signUp({...values, ticket, language});
+      if (data) {
+        dispatch(signedIn(data));
+      } else if (ENDS_SIGN_UP.includes(error.code)) {
+        onRefused(error);
+      } else {
+        throw error;
+      }
+    },
   });
   const {role} = form.values;
 

@@ -58,5 +58,5 @@ export function EmailStep({form}) {
 }
 
 const styles = StyleSheet.create({
-  page: {paddingHorizontal: 8, paddingTop: 12},
+  page: {marginHorizontal: 8, marginTop: 12},
 });

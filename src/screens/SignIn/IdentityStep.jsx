@@ -3,9 +3,13 @@ import {useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {Banner} from '../../components/Banner.jsx';
 import {Button} from '../../components/controls/Button.jsx';
+import {Icon} from '../../components/Icon.jsx';
 import {Body} from '../../components/layout/Body.jsx';
+import {Card} from '../../components/layout/Card.jsx';
 import {Footer} from '../../components/layout/Footer.jsx';
-import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {Row} from '../../components/layout/Row.jsx';
+import {Stack} from '../../components/layout/Stack.jsx';
+import {Text} from '../../components/Text.jsx';
 import {useDevice} from '../../hooks/useDevice.js';
 import {useWords} from '../../hooks/useWords.js';
 import {isPassing} from '../../queries/problems.js';
@@ -14,6 +18,12 @@ import {
   useStartIdentityMutation,
 } from '../../queries/sign-in.js';
 import {colours} from '../../theme/index.js';
+
+const PROMISE_ICONS = {
+  real: 'shield-checkmark-outline',
+  little: 'id-card-outline',
+  hidden: 'lock-closed-outline',
+};
 
 export function IdentityStep({ticket, onVerified, onRefused}) {
   const {t, explain} = useWords();
@@ -38,19 +48,35 @@ export function IdentityStep({ticket, onVerified, onRefused}) {
 
   return (
     <>
-      <Body>
-        <EmptyState
-          icon="shield-checkmark-outline"
-          title={t('signIn.identityTitle')}
-          text={t('signIn.identityText')}>
-          {isLoading && (
+      <Body gap={24}>
+        <Stack>
+          <Text kind="display" role="heading">
+            {t('signIn.identityTitle')}
+          </Text>
+          <Text>{t('signIn.identityText')}</Text>
+        </Stack>
+        <Card filled gap={16}>
+          {Object.entries(PROMISE_ICONS).map(([promise, icon]) => (
+            <Row key={promise} gap={12} align="flex-start">
+              <Icon name={icon} size={20} colour="brand" />
+              <Text colour="ink" grow>
+                {t(`signIn.promises.${promise}`)}
+              </Text>
+            </Row>
+          ))}
+        </Card>
+        {isLoading && (
+          <Stack align="center">
             <ActivityIndicator
               size="large"
               color={colours.brand}
               aria-label={t('signIn.waiting')}
             />
-          )}
-        </EmptyState>
+            <Text colour="quiet" aria-hidden>
+              {t('signIn.waiting')}
+            </Text>
+          </Stack>
+        )}
       </Body>
       <Footer
         above={

@@ -26,7 +26,11 @@ export function SignUpScreen({navigation}) {
       )}
       {!refusal &&
         (legalName ? (
-          <DetailsStep ticket={ticket} legalName={legalName} />
+          <DetailsStep
+            ticket={ticket}
+            legalName={legalName}
+            onRefused={setRefusal}
+          />
         ) : (
           <IdentityStep
             ticket={ticket}
