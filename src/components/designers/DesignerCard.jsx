@@ -17,28 +17,23 @@ import {Tag} from '../Tag.jsx';
 import {Text} from '../Text.jsx';
 import {FavouriteButton} from './FavouriteButton.jsx';
 import {RatingBadge} from './RatingBadge.jsx';
+import {bookingFromCard, distanceText} from './search-card.js';
 
-function NextTime({
-  designer: {id, displayName: name, nextFreeAt, serviceId},
-  type,
-}) {
+function NextTime({designer, type}) {
   const {t, format} = useWords();
   const navigation = useNavigation();
   const now = useNow();
+  const {displayName: name, nextFreeAt} = designer;
   if (!nextFreeAt) {
     return <Text kind="small">{t('designer.fullyBooked')}</Text>;
   }
   const when = format.nearDayTime(nextFreeAt, now);
-  const book = () =>
-    navigation.navigate('Booking', {
-      designerId: id,
-      near: nextFreeAt,
-      ...(type && {serviceIds: serviceId}),
-    });
   return (
     <Tap
       label={t('designer.bookAt', {name, when})}
-      onPress={book}
+      onPress={() =>
+        navigation.navigate('Booking', bookingFromCard(designer, type))
+      }
       style={styles.time}>
       <Tag icon="time-outline" label={when} />
     </Tap>
@@ -47,13 +42,15 @@ function NextTime({
 
 // With `onSelect`, the card is one to pick for comparing.
 export const DesignerCard = memo(
-  ({item: designer, type, selectedIds, onSelect}) => {
+  ({item: designer, type, date, selectedIds, onSelect}) => {
     const {t, format, language} = useWords();
     const navigation = useNavigation();
     const {id, displayName: name, reviewCount, distanceKm, works} = designer;
     const isSelected = selectedIds?.includes(id);
     const go = (screen, params) =>
-      onSelect ? onSelect(id) : navigation.navigate(screen, params);
+      onSelect
+        ? onSelect(designer)
+        : navigation.navigate(screen, {...params, ...(date && {date})});
 
     return (
       <Stack gap={0} role="article" aria-label={name} style={styles.card}>
@@ -83,7 +80,7 @@ export const DesignerCard = memo(
               <Text kind="small">
                 {dotted([
                   placeOf(designer, language),
-                  distanceKm !== null && `${distanceKm.toFixed(1)} km`,
+                  distanceKm !== null && distanceText(distanceKm),
                 ])}
               </Text>
             </Stack>
@@ -95,7 +92,7 @@ export const DesignerCard = memo(
               icon={isSelected ? 'checkbox' : 'square-outline'}
               colour="brand"
               label={t('search.compareOne', {name})}
-              onPress={() => onSelect(id)}
+              onPress={() => onSelect(designer)}
             />
           ) : (
             <FavouriteButton designer={designer} />

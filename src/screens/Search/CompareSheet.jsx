@@ -3,11 +3,14 @@ import {TYPE_NAMES} from '@gyeol/domain/style-terms';
 import {Button} from '../../components/controls/Button.jsx';
 import {Tap} from '../../components/controls/Tap.jsx';
 import {RatingBadge} from '../../components/designers/RatingBadge.jsx';
+import {
+  bookingFromCard,
+  distanceText,
+} from '../../components/designers/search-card.js';
 import {Body} from '../../components/layout/Body.jsx';
 import {Columns, inRowsOf} from '../../components/layout/Columns.jsx';
 import {Divider} from '../../components/layout/Divider.jsx';
 import {Footer} from '../../components/layout/Footer.jsx';
-import {Row} from '../../components/layout/Row.jsx';
 import {Stack} from '../../components/layout/Stack.jsx';
 import {Sheet} from '../../components/overlays/Sheet.jsx';
 import {OpenablePhoto} from '../../components/photos/OpenablePhoto.jsx';
@@ -57,14 +60,11 @@ function PriceLine({type, designers}) {
   );
 }
 
-function Comparison({designers, navigation}) {
+function Comparison({designers, filters, navigation}) {
   const {t, format} = useWords();
   const now = useNow();
-  const book = ({id, nextFreeAt}) =>
-    navigation.navigate('Booking', {
-      designerId: id,
-      ...(nextFreeAt && {near: nextFreeAt}),
-    });
+  const book = designer =>
+    navigation.navigate('Booking', bookingFromCard(designer, filters.type));
   return (
     <>
       <Stack gutter>
@@ -92,10 +92,14 @@ function Comparison({designers, navigation}) {
       <Body gap={10}>
         <Line title={t('search.rating')} designers={designers}>
           {designer => (
-            <Row wrap gap={6}>
+            <Stack gap={2} align="flex-start">
               <RatingBadge of={designer} />
-              <Text kind="small">{`(${designer.reviewCount})`}</Text>
-            </Row>
+              {designer.reviewCount > 0 && (
+                <Text kind="small">
+                  {t('designer.reviewCount', {count: designer.reviewCount})}
+                </Text>
+              )}
+            </Stack>
           )}
         </Line>
         <Line title={t('search.nextFree')} designers={designers}>
@@ -108,8 +112,14 @@ function Comparison({designers, navigation}) {
           )}
         </Line>
         {designers.some(({distanceKm}) => distanceKm !== null) && (
-          <Line title={t('search.distance')} designers={designers}>
-            {({distanceKm}) => <Text>{`${distanceKm.toFixed(1)} km`}</Text>}
+          <Line
+            title={
+              filters.lat === null
+                ? t('search.distanceFromCentre')
+                : t('search.distance')
+            }
+            designers={designers}>
+            {({distanceKm}) => <Text>{distanceText(distanceKm)}</Text>}
           </Line>
         )}
         {SERVICE_TYPES.map(type => (
@@ -153,7 +163,13 @@ export function CompareSheet({ids, filters, navigation, onClose}) {
   return (
     <Sheet isTall title={t('search.compare')} onClose={onClose}>
       <Loaded query={query} skeleton="page">
-        {({items}) => <Comparison designers={items} navigation={navigation} />}
+        {({items}) => (
+          <Comparison
+            designers={items}
+            filters={filters}
+            navigation={navigation}
+          />
+        )}
       </Loaded>
     </Sheet>
   );

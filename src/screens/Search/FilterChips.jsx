@@ -1,4 +1,4 @@
-import {regionName} from '@gyeol/domain/regions';
+import {shortRegionName} from '@gyeol/domain/regions';
 import {NEARBY_KM} from '@gyeol/domain/search';
 import {TYPE_NAMES} from '@gyeol/domain/style-terms';
 import {Chip} from '../../components/controls/Chip.jsx';
@@ -35,7 +35,7 @@ export function FilterChips({search: {filters, change, chooseArea}}) {
       <Chip
         isOn
         icon="location"
-        label={regionCode ? regionName(regionCode, language) : wideArea}
+        label={regionCode ? shortRegionName(regionCode, language) : wideArea}
         onPress={chooseArea}
       />
       {Object.entries(applied).map(([part, label]) =>

@@ -41,13 +41,28 @@ function useLiveCount(filters, form) {
   return form.cleanValues && currentData;
 }
 
+function showText(t, count) {
+  if (count?.total > 0) {
+    return t('search.show', {total: totalText(t, count)});
+  }
+  return count && !count.totalCapped
+    ? t('search.showNone')
+    : t('search.showResults');
+}
+
 // `only` names the one part to show, for a chip's own sheet.
 export function FilterSheet({only, filters, onApply, onClose}) {
   const {t, format, language} = useWords();
   const {from, to} = useBookableDays();
   const {type, date, priceMin, priceMax} = filters;
+  const written = price => (price === null ? null : format.number(price));
   const form = useForm({
-    initial: {type, date, priceMin, priceMax},
+    initial: {
+      type,
+      date,
+      priceMin: written(priceMin),
+      priceMax: written(priceMax),
+    },
     rules: {priceMin: PRICE_BOUND, priceMax: MAXIMUM_PRICE},
     onSubmit(values) {
       onApply(values);
@@ -71,14 +86,7 @@ export function FilterSheet({only, filters, onApply, onClose}) {
           onPress={reset}
         />
         <Stack grow>
-          <Button
-            label={
-              count
-                ? t('search.show', {total: totalText(t, count)})
-                : t('search.showResults')
-            }
-            onPress={form.submit}
-          />
+          <Button label={showText(t, count)} onPress={form.submit} />
         </Stack>
       </Row>
     </Footer>

@@ -8,8 +8,8 @@ import {CLEARED, NO_FILTERS, totalText} from './filters.js';
 
 export function NoResults({search: {filters, change, searchAnywhere}}) {
   const {t, language} = useWords();
-  const ways = useLooserSearchesQuery({...filters, sort: null}).currentData
-    ?.items;
+  const {currentData, error} = useLooserSearchesQuery({...filters, sort: null});
+  const ways = error ? [] : currentData?.items;
   const provinceCode = regionOf(filters.regionCode)?.provinceCode;
   const loosen = filter =>
     filter === 'area'
@@ -25,7 +25,10 @@ export function NoResults({search: {filters, change, searchAnywhere}}) {
     <EmptyState
       icon="search-outline"
       title={t('search.none')}
-      text={ways?.length > 0 && t('search.loosenHint')}>
+      text={
+        ways &&
+        (ways.length > 0 ? t('search.loosenHint') : t('search.noMatchHint'))
+      }>
       {ways?.map(way => (
         <Button
           key={way.filter}

@@ -1,65 +1,43 @@
-import {MOST_COMPARED} from '@gyeol/domain/search';
-import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/controls/Button.jsx';
-import {toggled} from '../../components/controls/Choices.jsx';
 import {Link} from '../../components/controls/Link.jsx';
 import {DesignerCard} from '../../components/designers/DesignerCard.jsx';
-import {Footer} from '../../components/layout/Footer.jsx';
 import {Row} from '../../components/layout/Row.jsx';
 import {Stack} from '../../components/layout/Stack.jsx';
 import {QueryList} from '../../components/states/QueryList.jsx';
 import {Text} from '../../components/Text.jsx';
-import {useFeedback} from '../../hooks/useFeedback.js';
-import {useOverlays} from '../../hooks/useOverlays.js';
 import {useWords} from '../../hooks/useWords.js';
+import {dotted} from '../../i18n/phrases.js';
 import {useDesignersInfiniteQuery} from '../../queries/search.js';
-import {CompareSheet} from './CompareSheet.jsx';
+import {GUTTER, TOUCH_TARGET} from '../../theme/index.js';
+import {CompareBar, useComparing} from './CompareBar.jsx';
 import {FilterChips} from './FilterChips.jsx';
 import {totalText} from './filters.js';
 import {NoResults} from './NoResults.jsx';
 import {SortFilterBar} from './SortFilterBar.jsx';
 
-function useComparing() {
-  const {t} = useWords();
-  const feedback = useFeedback();
-  const [selectedIds, setSelectedIds] = useState(null);
-  function select(id) {
-    const next = toggled(selectedIds, id);
-    if (next.length > MOST_COMPARED) {
-      feedback.say(t('search.compareFull'));
-    } else {
-      setSelectedIds(next);
-    }
-  }
-  return {
-    selectedIds,
-    onSelect: selectedIds ? select : undefined,
-    toggle: () => setSelectedIds(selectedIds ? null : []),
-  };
-}
-
 export function Results({search}) {
   const {t} = useWords();
-  const navigation = useNavigation();
-  const open = useOverlays();
   const {filters} = search;
   const query = useDesignersInfiniteQuery(filters);
-  const {selectedIds, onSelect, toggle} = useComparing();
+  const {picked, onSelect, toggle} = useComparing();
   const firstPage = query.currentData?.pages[0];
+  const isFromCentre = filters.regionCode !== null && filters.lat === null;
 
   return (
     <>
       <Stack gutter gap={0}>
         <FilterChips search={search} />
         <Row spread style={styles.count}>
-          <Text kind="small" aria-live="polite">
-            {firstPage?.total > 0 && totalText(t, firstPage)}
+          <Text kind="small" shrink aria-live="polite">
+            {firstPage?.total > 0 &&
+              dotted([
+                totalText(t, firstPage),
+                isFromCentre && t('search.fromCentre'),
+              ])}
           </Text>
-          {(firstPage?.total > 1 || selectedIds) && (
+          {(firstPage?.total > 1 || picked) && (
             <Link
-              label={selectedIds ? t('common.cancel') : t('search.compare')}
+              label={picked ? t('common.cancel') : t('search.compare')}
               onPress={toggle}
             />
           )}
@@ -69,22 +47,18 @@ export function Results({search}) {
         key={JSON.stringify(filters)}
         query={query}
         Item={DesignerCard}
-        itemProps={{type: filters.type, selectedIds, onSelect}}
+        itemProps={{
+          type: filters.type,
+          date: filters.date,
+          selectedIds: picked?.map(({id}) => id),
+          onSelect,
+        }}
         skeleton="cards"
+        contentContainerStyle={styles.list}
         empty={<NoResults search={search} />}
       />
-      {selectedIds ? (
-        <Footer
-          figure={`${selectedIds.length}/${MOST_COMPARED}`}
-          note={t('search.comparePick')}>
-          <Button
-            label={t('search.compare')}
-            disabled={selectedIds.length < 2}
-            onPress={() =>
-              open(CompareSheet, {ids: selectedIds, filters, navigation})
-            }
-          />
-        </Footer>
+      {picked ? (
+        <CompareBar picked={picked} filters={filters} onRemove={onSelect} />
       ) : (
         <SortFilterBar search={search} />
       )}
@@ -92,4 +66,7 @@ export function Results({search}) {
   );
 }
 
-const styles = StyleSheet.create({count: {height: 28}});
+const styles = StyleSheet.create({
+  count: {minHeight: TOUCH_TARGET, marginTop: -4},
+  list: {flexGrow: 1, paddingHorizontal: GUTTER},
+});
