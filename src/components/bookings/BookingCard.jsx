@@ -1,40 +1,80 @@
-import {namesOf} from '@gyeol/domain/booking';
+import {isLive, namesOf} from '@gyeol/domain/booking';
+import {dayOf, daysBetween} from '@gyeol/domain/korean-time';
 import {useNavigation} from '@react-navigation/native';
 import {useAccount} from '../../hooks/useAccount.js';
+import {useNow} from '../../hooks/useNow.js';
 import {useWords} from '../../hooks/useWords.js';
 import {designerNameOr, dotted, visitText} from '../../i18n/phrases.js';
 import {Tap} from '../controls/Tap.jsx';
 import {Chevron} from '../Icon.jsx';
 import {Card} from '../layout/Card.jsx';
-import {MediaRow} from '../layout/MediaRow.jsx';
+import {Row} from '../layout/Row.jsx';
+import {Stack} from '../layout/Stack.jsx';
+import {Photo} from '../photos/Photo.jsx';
+import {Text} from '../Text.jsx';
 import {StatusTag} from './StatusTag.jsx';
+import {visitDayText} from './visit-day.js';
+
+function Countdown({startsAt}) {
+  const {t, format} = useWords();
+  const now = useNow();
+  const count = daysBetween(dayOf(now), dayOf(startsAt));
+  return (
+    count >= 0 && (
+      <Text kind="overline">
+        {count > 1
+          ? t('appointment.inDays', {count})
+          : format.nearDay(startsAt, now)}
+      </Text>
+    )
+  );
+}
 
 export function BookingCard({item: booking, children}) {
   const {t, format} = useWords();
   const navigation = useNavigation();
+  const now = useNow();
   const isCustomer = useAccount().role === 'customer';
-  const {id, designer, look, services} = booking;
+  const {id, designer, look, services, startsAt, endsAt} = booking;
   const who = isCustomer
     ? [designerNameOr(t, designer?.displayName), booking.salonName]
     : [booking.customerName, visitText(t, booking.visitNumber)];
+  const photoUrl = look?.imageUrl ?? (isCustomer && designer?.photoUrl);
   return (
     <Card
       role="article"
       aria-label={dotted([who[0], namesOf(services)])}
       gap={12}>
       <Tap onPress={() => navigation.navigate('Appointment', {id})}>
-        <MediaRow
-          photoUrl={look?.imageUrl ?? (isCustomer ? designer?.photoUrl : null)}
-          icon="cut-outline"
-          photoWidth={66}
-          title={format.dayTime(booking.startsAt)}
-          lines={[
-            dotted([namesOf(services), format.won(booking.total)]),
-            dotted(who),
-          ]}
-          end={<Chevron />}>
-          <StatusTag status={booking.status} />
-        </MediaRow>
+        <Row gap={12}>
+          <Stack grow>
+            <Row wrap>
+              <StatusTag status={booking.status} />
+              {isLive(booking) && <Countdown startsAt={startsAt} />}
+            </Row>
+            <Stack gap={2}>
+              <Text kind="name">
+                {dotted([
+                  visitDayText(format, startsAt, now),
+                  isCustomer
+                    ? format.time(startsAt)
+                    : format.timeRange(startsAt, endsAt),
+                ])}
+              </Text>
+              <Text kind="label" lines={2}>
+                {dotted(who)}
+              </Text>
+              <Text colour="quiet" lines={2}>
+                {dotted([namesOf(services), format.won(booking.total)])}
+              </Text>
+            </Stack>
+          </Stack>
+          {photoUrl ? (
+            <Photo url={photoUrl} width={isCustomer ? 72 : 60} size="thumb" />
+          ) : (
+            <Chevron />
+          )}
+        </Row>
       </Tap>
       {children}
     </Card>

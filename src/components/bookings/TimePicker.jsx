@@ -11,6 +11,7 @@ import {useNow} from '../../hooks/useNow.js';
 import {useWords} from '../../hooks/useWords.js';
 import {Chip} from '../controls/Chip.jsx';
 import {DayCalendar} from '../controls/DayCalendar.jsx';
+import {Hint} from '../Hint.jsx';
 import {Columns, inRowsOf} from '../layout/Columns.jsx';
 import {Section} from '../layout/Section.jsx';
 import {EmptyState} from '../states/EmptyState.jsx';
@@ -29,15 +30,20 @@ const openTimesOn = (day, week, now) =>
     startOfSlot(slot).toISOString(),
   );
 
-function Times({freeTimes: {days, week}, chosen, near, onPick}) {
+function Times({
+  freeTimes: {days, week, ownVisits = []},
+  chosen,
+  near,
+  onPick,
+  onDayChange,
+}) {
   const {t, format} = useWords();
   const now = useNow();
   const timesOn = day => days.find(({date}) => date === day)?.times ?? [];
   const isOpen = day => timesOn(day).length > 0;
   const [pickedDay, setPickedDay] = useState(() => near && dayOf(near));
-  const day = isOpen(pickedDay)
-    ? pickedDay
-    : days.find(({date}) => isOpen(date))?.date;
+  const openDays = days.map(({date}) => date).filter(isOpen);
+  const day = openDays.find(date => date >= pickedDay) ?? openDays[0];
 
   if (!day) {
     return (
@@ -50,15 +56,42 @@ function Times({freeTimes: {days, week}, chosen, near, onPick}) {
   }
   const times = openTimesOn(day, week, now);
 
+  function pickDay(next) {
+    setPickedDay(next);
+    if (next !== day) {
+      onDayChange?.();
+    }
+  }
+
   return (
     <>
       <DayCalendar
+        key={format.month(day)}
         value={day}
         min={days[0].date}
         max={days.at(-1).date}
         isOpen={isOpen}
-        onChange={setPickedDay}
+        onChange={pickDay}
       />
+      {pickedDay && pickedDay !== day && (
+        <Hint
+          text={t('booking.dayFull', {
+            wanted: format.day(pickedDay),
+            shown: format.day(day),
+          })}
+        />
+      )}
+      {ownVisits
+        .filter(({startsAt}) => dayOf(startsAt) === day)
+        .map(({id, startsAt, endsAt}) => (
+          <Hint
+            key={id}
+            icon="calendar-outline"
+            text={t('booking.ownVisit', {
+              when: format.timeRange(startsAt, endsAt),
+            })}
+          />
+        ))}
       {Object.entries(PARTS_OF_DAY).map(([part, [from, to]]) => {
         const rows = inRowsOf(
           TIMES_A_ROW,
@@ -67,7 +100,7 @@ function Times({freeTimes: {days, week}, chosen, near, onPick}) {
           ),
         );
         return (
-          rows.length > 0 && (
+          rows.flat().some(time => timesOn(day).includes(time)) && (
             <Section key={part} title={t(`booking.parts.${part}`)}>
               {rows.map(row => (
                 <Columns key={row[0]} count={TIMES_A_ROW} gap={8}>

@@ -1,21 +1,26 @@
-import {OPTIONAL_REASON, REASON} from '@gyeol/domain/booking';
+import {OPTIONAL_REASON, REASON, mayDo} from '@gyeol/domain/booking';
 import {useNavigation} from '@react-navigation/native';
 import {useFeedback} from '../../hooks/useFeedback.js';
+import {useNow} from '../../hooks/useNow.js';
 import {useOverlays} from '../../hooks/useOverlays.js';
 import {useWords} from '../../hooks/useWords.js';
 import {useChangeBookingMutation} from '../../queries/bookings.js';
 import {ConfirmSheet} from '../overlays/ConfirmSheet.jsx';
 import {PromptSheet} from '../overlays/PromptSheet.jsx';
 
-export function useDesignerActions({id, customerName: name}) {
+export function useDesignerActions(booking) {
   const {t} = useWords();
   const open = useOverlays();
   const feedback = useFeedback();
   const navigation = useNavigation();
   const [changeBooking] = useChangeBookingMutation();
+  const now = useNow();
+  const {id, status, customerName: name} = booking;
   const act = (action, reason) => changeBooking({id, action, reason}).unwrap();
 
   return {
+    isDue:
+      status === 'confirmed' && mayDo('complete', booking, 'designer', now),
     confirm: () =>
       act('confirm').then(() =>
         feedback.succeeded(t('appointment.confirmed', {name})),

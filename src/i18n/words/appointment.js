@@ -1,11 +1,12 @@
 export default {
+  answerBy: ['You’ll hear by {{when}}', '{{when}}까지 답을 받아요'],
   call: ['Call', '전화'],
   callSalon: ['Call the salon', '살롱에 전화'],
   cancel: ['Cancel', '예약 취소'],
   cancelAppointment: ['Cancel appointment', '예약 취소'],
   cancelBody: [
     '{{when}} becomes free for others.',
-    '{{when}} 자리는 다른 고객에게 열려요.',
+    '취소하면 {{when}}에 다른 고객이 예약할 수 있어요.',
   ],
   cancelTitle: ['Cancel this appointment?', '예약을 취소할까요?'],
   complete: ['Complete', '시술 완료'],
@@ -16,13 +17,14 @@ export default {
   ],
   deadline: [
     'Without an answer by {{when}}, this request lapses.',
-    '{{when}}까지 답이 없으면 요청이 자동으로 끝나요.',
+    '{{when}}까지 답이 없으면 요청이 자동으로 취소돼요.',
   ],
   decline: ['Decline', '거절'],
   declineTitle: [
     'Decline {{name}}’s request?',
     '{{name}}님의 요청을 거절할까요?',
   ],
+  inDays: ['In {{count}} days', '{{count}}일 후'],
   keep: ['Keep it', '그대로 두기'],
   lapsesIn: [
     'Lapses in {{span}}, at {{when}}',
@@ -44,6 +46,7 @@ export default {
     '{{name}}님께 알림이 가요. 잘못 표시했다면 7일 안에 시술 완료로 바꿀 수 있어요.',
   ],
   noShowTitle: ['Mark as a no-show?', '노쇼로 표시할까요?'],
+  openPortfolio: ['Open my portfolio', '내 포트폴리오 보기'],
   optionalReason: ['Reason (optional)', '사유 (선택)'],
   ownRecords: ['Your past records of this customer', '내가 남긴 지난 기록'],
   pastRecords: ['Past records', '지난 기록'],

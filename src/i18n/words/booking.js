@@ -11,6 +11,10 @@ export default {
   changeServices: ['Change services', '시술 변경'],
   changeTime: ['Change time', '시간 변경'],
   chooseHint: ['Choose up to four', '네 가지까지 고를 수 있어요'],
+  dayFull: [
+    'Nothing fits on {{wanted}}. These times are for {{shown}}.',
+    '{{wanted}}에는 가능한 시간이 없어 {{shown}} 시간을 보여 드려요.',
+  ],
   firstVisit: ['first visit', '첫 방문'],
   look: ['Requested look', '요청한 스타일'],
   lookNamed: ['Look: {{title}}', '원하는 스타일: {{title}}'],
@@ -27,6 +31,10 @@ export default {
     'Note for {{name}} (optional)',
     '{{name}} 디자이너에게 남길 말 (선택)',
   ],
+  noteHint: [
+    'The length you want, or anything that worries you',
+    '원하는 길이나 걱정되는 점을 적어 주세요',
+  ],
   noTimes: [
     'No free times in the next 12 weeks',
     '앞으로 12주 동안 빈 시간이 없어요',
@@ -37,6 +45,14 @@ export default {
   ],
   noTimeYet: ['No time picked yet', '시간을 골라 주세요'],
   nthVisit: ['{{place}} visit', '{{number}}번째 방문'],
+  oldTimeStands: [
+    'Your booking for {{when}} still stands.',
+    '기존 {{when}} 예약은 그대로예요.',
+  ],
+  ownVisit: [
+    'You have another visit that day, {{when}}.',
+    '이날 {{when}}에 다른 예약이 있어요.',
+  ],
   payAtSalon: ['Pay at the salon', '살롱에서 결제'],
   pickAnother: ['Pick another time', '다른 시간을 골라 주세요'],
   priceChanged: [

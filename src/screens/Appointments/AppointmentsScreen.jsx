@@ -1,6 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import {BookAgainButton} from '../../components/bookings/BookAgainButton.jsx';
 import {BookingCard} from '../../components/bookings/BookingCard.jsx';
 import {TabStrip} from '../../components/controls/TabStrip.jsx';
+import {Hint} from '../../components/Hint.jsx';
+import {Columns} from '../../components/layout/Columns.jsx';
+import {Divider} from '../../components/layout/Divider.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
 import {ReviewButton} from '../../components/reviews/ReviewButton.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
@@ -10,12 +14,39 @@ import {useTabs} from '../../hooks/useTabs.js';
 import {useWords} from '../../hooks/useWords.js';
 import {openTab} from '../../navigation/links.js';
 
-function PastAppointment({item: booking}) {
-  const isToReview =
-    booking.status === 'completed' && !booking.review && booking.designer;
+function UpcomingAppointment({item: booking}) {
+  const {t, format} = useWords();
   return (
     <BookingCard item={booking}>
-      {isToReview && <ReviewButton bookingId={booking.id} review={null} />}
+      <Divider />
+      {booking.status === 'pending' ? (
+        <Hint
+          icon="hourglass-outline"
+          text={t('appointment.answerBy', {
+            when: format.dayTime(booking.respondBy),
+          })}
+        />
+      ) : (
+        <Hint
+          icon="location-outline"
+          text={booking.designer?.address ?? booking.salonName}
+        />
+      )}
+    </BookingCard>
+  );
+}
+
+function PastAppointment({item: booking}) {
+  return (
+    <BookingCard item={booking}>
+      {booking.status === 'completed' && booking.designer && (
+        <Columns gap={8}>
+          {!booking.review && (
+            <ReviewButton bookingId={booking.id} review={null} />
+          )}
+          <BookAgainButton small kind="tinted" visit={booking} />
+        </Columns>
+      )}
     </BookingCard>
   );
 }
@@ -26,7 +57,7 @@ function AppointmentList({view}) {
   return (
     <QueryList
       query={useAppointments(view)}
-      Item={view === 'past' ? PastAppointment : BookingCard}
+      Item={view === 'past' ? PastAppointment : UpcomingAppointment}
       empty={
         <EmptyState
           icon="calendar-outline"

@@ -5,6 +5,7 @@ import {BookAgainButton} from '../../components/bookings/BookAgainButton.jsx';
 import {SharingToggles} from '../../components/bookings/SharingToggles.jsx';
 import {Button} from '../../components/controls/Button.jsx';
 import {DesignerLink} from '../../components/designers/DesignerLink.jsx';
+import {Hint} from '../../components/Hint.jsx';
 import {Body} from '../../components/layout/Body.jsx';
 import {Facts} from '../../components/layout/Facts.jsx';
 import {Footer} from '../../components/layout/Footer.jsx';
@@ -98,7 +99,10 @@ export function CustomerView({booking}) {
         <StepsSoFar steps={booking.steps} />
       </Body>
       {isAhead ? (
-        <Footer>
+        <Footer
+          above={
+            status === 'confirmed' && <Hint text={t('booking.changeRule')} />
+          }>
           <Button kind="caution" label={cancelLabel} onPress={cancel} />
           <Button
             kind="outline"

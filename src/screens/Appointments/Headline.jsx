@@ -1,19 +1,26 @@
 import {Banner} from '../../components/Banner.jsx';
 import {StatusTag} from '../../components/bookings/StatusTag.jsx';
+import {visitDayText} from '../../components/bookings/visit-day.js';
 import {Stack} from '../../components/layout/Stack.jsx';
 import {Text} from '../../components/Text.jsx';
+import {useNow} from '../../hooks/useNow.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 
 export function Headline({booking, line}) {
   const {t, format} = useWords();
+  const now = useNow();
   const {status, startsAt, endsAt, respondBy} = booking;
+  const {action, reason} = booking.steps.at(-1);
   return (
     <Stack gap={12}>
       <Stack gap={4} align="flex-start">
         <StatusTag status={status} />
         <Text kind="title">
-          {dotted([format.day(startsAt), format.timeRange(startsAt, endsAt)])}
+          {dotted([
+            visitDayText(format, startsAt, now),
+            format.timeRange(startsAt, endsAt),
+          ])}
         </Text>
         <Text colour="quiet">{line}</Text>
       </Stack>
@@ -22,6 +29,13 @@ export function Headline({booking, line}) {
           tone="waiting"
           icon="hourglass-outline"
           text={t('appointment.deadline', {when: format.dayTime(respondBy)})}
+        />
+      )}
+      {['declined', 'cancelled'].includes(status) && (
+        <Banner
+          tone="quiet"
+          title={t(`appointment.steps.${action}`)}
+          text={reason && `“${reason}”`}
         />
       )}
     </Stack>

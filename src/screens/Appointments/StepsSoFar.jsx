@@ -9,7 +9,7 @@ export function StepsSoFar({steps}) {
   return (
     <Section title={t('appointment.soFar')}>
       <View>
-        {steps.map(({action, at, reason, startsAt}, index) => (
+        {steps.map(({action, at, startsAt}, index) => (
           <TimelineItem
             key={index}
             when={format.dayTime(at)}
@@ -19,7 +19,6 @@ export function StepsSoFar({steps}) {
                 when: startsAt && format.dayTime(startsAt),
               })}
             </Text>
-            {reason ? <Text>{`“${reason}”`}</Text> : null}
           </TimelineItem>
         ))}
       </View>

@@ -5,7 +5,6 @@ import {ConfirmSheet} from '../../components/overlays/ConfirmSheet.jsx';
 import {useNow} from '../../hooks/useNow.js';
 import {useOverlays} from '../../hooks/useOverlays.js';
 import {useWords} from '../../hooks/useWords.js';
-import {dotted} from '../../i18n/phrases.js';
 import {useChangeBookingMutation} from '../../queries/bookings.js';
 
 export const callSalon = phone => Linking.openURL(`tel:${phone}`);
@@ -22,7 +21,7 @@ export function useCustomerActions(booking) {
     const phone = designer?.phone ?? '';
     open(ConfirmSheet, {
       title: t('appointment.tooLate'),
-      body: `${explain({code})}\n\n${dotted([booking.salonName, format.phone(phone)])}`,
+      body: `${explain({code})}\n\n${booking.salonName}\n${format.phone(phone)}`,
       action: t('appointment.callSalon'),
       onConfirm: () => callSalon(phone),
     });

@@ -4,8 +4,9 @@ import {useWords} from '../../hooks/useWords.js';
 import {useDesignerQuery} from '../../queries/designers.js';
 import {BookingSteps} from './BookingSteps.jsx';
 
-// Params pre-fill it: serviceIds, workId (the look), near (a time to open on),
-// lastTotal (Book again), or suggestionId with its startsAt and price.
+// Params pre-fill it: serviceIds, workId (the look), date (a day to open on),
+// near (a time, picked if it is free), lastTotal (Book again), or suggestionId
+// with its startsAt and price.
 export function BookingScreen({route: {params}}) {
   const {t} = useWords();
   const query = useDesignerQuery({id: params.designerId});

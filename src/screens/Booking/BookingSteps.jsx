@@ -1,10 +1,15 @@
-import {useIsFocused} from '@react-navigation/native';
+import {MOST_PENDING_REQUESTS} from '@gyeol/domain/booking';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import {Banner} from '../../components/Banner.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
+import {Stack} from '../../components/layout/Stack.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useHardwareBack} from '../../hooks/useHardwareBack.js';
+import {useAppointments} from '../../hooks/useKept.js';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard.js';
 import {useWords} from '../../hooks/useWords.js';
+import {openTab} from '../../navigation/links.js';
 import {colours} from '../../theme/index.js';
 import {ServicesStep} from './ServicesStep.jsx';
 import {SummaryStep} from './SummaryStep.jsx';
@@ -16,6 +21,26 @@ const STEP_VIEWS = {
   time: TimeStep,
   summary: SummaryStep,
 };
+
+// Said at the start, so that she doesn't fill in a request that can't be sent.
+function PendingLimit() {
+  const {explain} = useWords();
+  const navigation = useNavigation();
+  const waiting = useAppointments('upcoming').data?.filter(
+    ({status}) => status === 'pending',
+  );
+  return (
+    waiting?.length >= MOST_PENDING_REQUESTS && (
+      <Stack gutter>
+        <Banner
+          tone="waiting"
+          text={explain({code: 'too_many_pending', max: MOST_PENDING_REQUESTS})}
+          onPress={() => openTab(navigation, 'Bookings', {tab: 'upcoming'})}
+        />
+      </Stack>
+    )
+  );
+}
 
 export function BookingSteps({designer, params}) {
   const {t} = useWords();
@@ -47,6 +72,7 @@ export function BookingSteps({designer, params}) {
           ]}
         />
       </View>
+      {step !== 'summary' && <PendingLimit />}
       <Step designer={designer} draft={draft} />
     </Screen>
   );

@@ -17,14 +17,17 @@ import {
   useChangeBookingMutation,
   useTimesToMoveToQuery,
 } from '../../queries/bookings.js';
+import {isPassing} from '../../queries/problems.js';
 import {spanText} from './span-text.js';
+import {useAroundOwnVisits} from './useAroundOwnVisits.js';
 import {VisitCard} from './VisitCard.jsx';
 
-function MoveForm({booking, times}) {
+function MoveForm({booking, designersTimes}) {
   const {t, format} = useWords();
   const finish = useSavedAndBack();
   const [changeBooking] = useChangeBookingMutation();
   const {id, designer, services, look} = booking;
+  const times = useAroundOwnVisits(designersTimes, {services, movedId: id});
   const form = useForm({
     initial: {startsAt: null},
     onSubmit: values =>
@@ -35,6 +38,7 @@ function MoveForm({booking, times}) {
   });
   const {startsAt} = form.values;
   const isFree = isOffered(times, startsAt);
+  const wasRefused = form.failure && !isPassing(form.failure);
   const hasNewTime = isFree && startsAt !== booking.startsAt;
 
   return (
@@ -43,16 +47,20 @@ function MoveForm({booking, times}) {
         <VisitCard designer={designer} services={services} look={look} />
         <Banner
           tone="waiting"
-          text={t('booking.moveWarning', {
-            when: format.dayTime(booking.startsAt),
-            name: designer.displayName,
-          })}
+          text={t(
+            wasRefused ? 'booking.oldTimeStands' : 'booking.moveWarning',
+            {
+              when: format.dayTime(booking.startsAt),
+              name: designer.displayName,
+            },
+          )}
         />
         <TimePicker
           query={times}
           chosen={isFree ? [startsAt] : []}
           near={booking.startsAt}
           onPick={time => form.set('startsAt', time)}
+          onDayChange={() => form.set('startsAt', null)}
         />
       </Body>
       <SubmitFooter
@@ -82,7 +90,7 @@ export function MoveBookingScreen({
       <Loaded query={useBookingQuery({id})} skeleton="calendar">
         {booking =>
           booking.designer ? (
-            <MoveForm booking={booking} times={times} />
+            <MoveForm booking={booking} designersTimes={times} />
           ) : (
             <ErrorState problem={{status: 404, code: 'designer_unavailable'}} />
           )

@@ -9,16 +9,19 @@ import {Banner} from '../../components/Banner.jsx';
 import {Button} from '../../components/controls/Button.jsx';
 import {toggled} from '../../components/controls/Choices.jsx';
 import {OptionCard} from '../../components/controls/OptionCard.jsx';
+import {RatingBadge} from '../../components/designers/RatingBadge.jsx';
 import {Body} from '../../components/layout/Body.jsx';
 import {Footer} from '../../components/layout/Footer.jsx';
+import {MediaRow} from '../../components/layout/MediaRow.jsx';
 import {Section} from '../../components/layout/Section.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {useFeedback} from '../../hooks/useFeedback.js';
 import {useWords} from '../../hooks/useWords.js';
+import {placeOf} from '../../i18n/phrases.js';
 
 export function ServicesStep({
   designer,
-  draft: {form, services, chooseServices, setStep},
+  draft: {services, hasLostService, chooseServices, setStep},
 }) {
   const {t, format, language, explain} = useWords();
   const feedback = useFeedback();
@@ -34,10 +37,25 @@ export function ServicesStep({
     }
   }
 
+  function goOn() {
+    if (hasLostService) {
+      chooseServices(chosenIds);
+    }
+    setStep('time');
+  }
+
   return (
     <>
       <Body>
-        {services.length < form.values.serviceIds.length && (
+        <MediaRow
+          photoUrl={designer.photoUrl}
+          icon="person-outline"
+          photoWidth={42}
+          title={designer.displayName}
+          lines={[placeOf(designer, language)]}
+          end={<RatingBadge of={designer} />}
+        />
+        {hasLostService && (
           <Banner
             tone="waiting"
             text={explain({code: 'service_unavailable'})}
@@ -74,7 +92,7 @@ export function ServicesStep({
         <Button
           label={t('common.continue')}
           disabled={!hasChoice}
-          onPress={() => setStep('time')}
+          onPress={goOn}
         />
       </Footer>
     </>

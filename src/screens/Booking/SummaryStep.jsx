@@ -54,6 +54,7 @@ export function SummaryStep({designer, draft}) {
           form={form}
           name="note"
           label={t('booking.noteFor', {name})}
+          placeholder={t('booking.noteHint')}
         />
         <Hint text={t('booking.answerRule', {name})} />
       </Body>

@@ -13,17 +13,19 @@ import {useWords} from '../../hooks/useWords.js';
 import {useFreeTimesQuery} from '../../queries/bookings.js';
 import {PriceNotes} from './PriceNotes.jsx';
 import {spanText} from './span-text.js';
+import {useAroundOwnVisits} from './useAroundOwnVisits.js';
 import {VisitCard} from './VisitCard.jsx';
 
 export function TimeStep({designer, draft}) {
   const {t, format, explain} = useWords();
   const {form, services, look, near, chooseTime, setStep} = draft;
   const {startsAt} = form.values;
-  const query = useFreeTimesQuery({
+  const designersTimes = useFreeTimesQuery({
     designerId: designer.id,
     serviceIds: services.map(({id}) => id).join(),
     ...useBookableDays(),
   });
+  const query = useAroundOwnVisits(designersTimes, {services});
   const hasTime = isOffered(query, startsAt);
 
   return (
@@ -41,6 +43,7 @@ export function TimeStep({designer, draft}) {
           chosen={hasTime ? [startsAt] : []}
           near={startsAt ?? near}
           onPick={chooseTime}
+          onDayChange={() => chooseTime(null)}
         />
         <Hint text={t('booking.changeRule')} />
       </Body>

@@ -6,7 +6,10 @@ import {shownDataOf} from '../../components/states/Loaded.jsx';
 import {useFeedback} from '../../hooks/useFeedback.js';
 import {useForm} from '../../hooks/useForm.js';
 import {useWords} from '../../hooks/useWords.js';
-import {useRequestBookingMutation} from '../../queries/bookings.js';
+import {
+  useRequestBookingMutation,
+  useSetSharingMutation,
+} from '../../queries/bookings.js';
 import {useWorkQuery} from '../../queries/portfolio.js';
 
 export const STEPS = ['services', 'time', 'summary'];
@@ -34,6 +37,7 @@ export function useBookingDraft(designer, params) {
   const navigation = useNavigation();
   const feedback = useFeedback();
   const [requestBooking] = useRequestBookingMutation();
+  const [setSharing] = useSetSharingMutation();
   const look = shownDataOf(
     useWorkQuery({id: params.workId}, {skip: !params.workId}),
   );
@@ -73,7 +77,13 @@ export function useBookingDraft(designer, params) {
   );
 
   const form = useForm({
-    initial: {...given, note: '', profileShared: false, recordsShared: false},
+    initial: {
+      ...given,
+      startsAt: given.startsAt ?? readInstant(params.near),
+      note: '',
+      profileShared: false,
+      recordsShared: false,
+    },
     rules: {note: BOOKING_NOTE},
     async onSubmit({attempt, ...request}) {
       const {services, isSuggested} = termsOf(request);
@@ -90,6 +100,14 @@ export function useBookingDraft(designer, params) {
         setStep(STEP_TO_MEND[error.code] ?? 'summary');
         throw error;
       }
+      // A retry gets the first try's booking back, with the consent given then.
+      const {profileShared, recordsShared} = request;
+      if (
+        data.profileShared !== profileShared ||
+        data.recordsShared !== recordsShared
+      ) {
+        await setSharing({id: data.id, profileShared, recordsShared}).unwrap();
+      }
       feedback.succeeded(t('booking.sent'));
       navigation.replace('Appointment', {id: data.id});
     },
@@ -101,19 +119,24 @@ export function useBookingDraft(designer, params) {
     form.set('attempt', uuid());
   }
 
+  const terms = termsOf(form.values);
+  const hasLostService = terms.services.length < form.values.serviceIds.length;
+
   return {
-    ...termsOf(form.values),
+    ...terms,
+    hasLostService,
     form,
     look,
-    step,
+    step: hasLostService ? 'services' : step,
     firstStep,
     setStep,
     knownTotal,
-    near: readInstant(params.near),
+    near: readInstant(params.date),
     hadSuggestion: Boolean(params.suggestionId),
     chooseTime: startsAt => choose('startsAt', startsAt),
     chooseServices(serviceIds) {
       choose('serviceIds', serviceIds);
+      setStep('services');
       setKnownTotal(termsOf({serviceIds}).listedTotal);
     },
   };

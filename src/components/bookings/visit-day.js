@@ -1,0 +1,7 @@
+import {dayOf} from '@gyeol/domain/korean-time';
+
+const yearOf = instant => dayOf(instant).slice(0, 4);
+
+// For a visit of an earlier year, the year says more than the weekday.
+export const visitDayText = (format, startsAt, now) =>
+  yearOf(startsAt) < yearOf(now) ? format.date(startsAt) : format.day(startsAt);
