@@ -17,29 +17,33 @@ import {ChoiceField} from '../../components/forms/ChoiceField.jsx';
 import {Field} from '../../components/forms/Field.jsx';
 import {FormSheet} from '../../components/forms/FormSheet.jsx';
 import {TextField} from '../../components/forms/TextField.jsx';
-import {Row} from '../../components/layout/Row.jsx';
-import {Text} from '../../components/Text.jsx';
+import {useFeedback} from '../../hooks/useFeedback.js';
 import {useForm} from '../../hooks/useForm.js';
 import {useNow} from '../../hooks/useNow.js';
 import {useWords} from '../../hooks/useWords.js';
 import {useBlockTimeMutation} from '../../queries/schedule.js';
 import {blockText} from './block-text.js';
-import {ClockBox} from './ClockBox.jsx';
+import {ClockRange} from './ClockRange.jsx';
+import {spanToBlock} from './lay-out-day.js';
 import {useScheduleEdit} from './useScheduleEdit.jsx';
 
 const NOON = 12 * 60;
-const USUAL_LENGTH = 60;
 
-const anHourFrom = minute => [
-  minute,
-  Math.min(END_OF_DAY, minute + USUAL_LENGTH),
-];
-
-export function BlockSheet({date, from, firstKind = 'walk_in', onClose}) {
+export function BlockSheet({
+  date,
+  from,
+  freeMinutes = [],
+  firstKind = 'walk_in',
+  onClose,
+}) {
   const {t, format} = useWords();
   const now = useNow();
   const [blockTime] = useBlockTimeMutation();
-  const save = useScheduleEdit(blockTime, onClose);
+  const feedback = useFeedback();
+  const save = useScheduleEdit(blockTime, block => {
+    feedback.succeeded(t('schedule.blocked', {when: blockText(format, block)}));
+    onClose();
+  });
   const today = dayOf(now);
   const thisSlot = Math.floor(minuteOfDay(now) / SLOT_MINUTES) * SLOT_MINUTES;
 
@@ -60,7 +64,10 @@ export function BlockSheet({date, from, firstKind = 'walk_in', onClose}) {
     initial: {
       kind: firstKind,
       days: [date, date],
-      minutes: anHourFrom(from ?? (date === today ? thisSlot : NOON)),
+      minutes: spanToBlock(
+        freeMinutes,
+        from ?? (date === today ? thisSlot : NOON),
+      ),
       note: '',
     },
     rules: {note: BLOCK_NOTE},
@@ -103,26 +110,21 @@ export function BlockSheet({date, from, firstKind = 'walk_in', onClose}) {
             onChange={pickDay}
           />
         ) : (
-          <Row>
-            <ClockBox
-              label={t('schedule.from')}
-              value={minutes[0]}
-              earliest={0}
-              latest={END_OF_DAY - SLOT_MINUTES}
-              onChange={minute => form.set('minutes', anHourFrom(minute))}
-            />
-            <Text>–</Text>
-            <ClockBox
-              label={t('schedule.until')}
-              value={minutes[1]}
-              earliest={minutes[0] + SLOT_MINUTES}
-              latest={END_OF_DAY}
-              onChange={minute => form.set('minutes', [minutes[0], minute])}
-            />
-          </Row>
+          <ClockRange
+            keepsLength
+            labels={[t('schedule.from'), t('schedule.until')]}
+            value={minutes}
+            within={[0, END_OF_DAY]}
+            onChange={next => form.set('minutes', next)}
+          />
         )}
       </Field>
-      <TextField form={form} name="note" label={t('common.optionalNote')} />
+      <TextField
+        form={form}
+        name="note"
+        label={t('common.optionalNote')}
+        placeholder={t('schedule.noteHint')}
+      />
     </FormSheet>
   );
 }

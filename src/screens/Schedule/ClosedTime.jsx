@@ -5,7 +5,7 @@ import {Tap} from '../../components/controls/Tap.jsx';
 import {Text} from '../../components/Text.jsx';
 import {colours, radii} from '../../theme/index.js';
 
-export function ClosedTime({title, onPress}) {
+export function ClosedTime({title, note, isShort, onPress}) {
   const Frame = onPress ? Tap : View;
   const pattern = useId().replace(/\W/g, '');
   return (
@@ -23,9 +23,14 @@ export function ClosedTime({title, onPress}) {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${pattern})`} />
       </Svg>
-      <Text kind="strong" colour="body" lines={1} style={styles.title}>
-        {title}
-      </Text>
+      <View style={[styles.words, isShort && styles.short]}>
+        <Text kind="strong" colour="body" lines={1}>
+          {title}
+        </Text>
+        <Text kind="small" colour="body" lines={1}>
+          {note}
+        </Text>
+      </View>
     </Frame>
   );
 }
@@ -37,5 +42,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colours.ground,
   },
-  title: {padding: 12},
+  words: {paddingHorizontal: 12, paddingVertical: 10},
+  short: {paddingVertical: 3},
 });

@@ -1,66 +1,87 @@
 import {SLOT_MINUTES} from '@gyeol/domain/free-time';
-import {END_OF_DAY, MOST_BREAKS, breaksOf} from '@gyeol/domain/schedule';
+import {END_OF_DAY, breaksOf} from '@gyeol/domain/schedule';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton} from '../../components/controls/IconButton.jsx';
 import {Link} from '../../components/controls/Link.jsx';
 import {Toggle} from '../../components/controls/Toggle.jsx';
 import {Card} from '../../components/layout/Card.jsx';
-import {inRowsOf} from '../../components/layout/Columns.jsx';
 import {Row} from '../../components/layout/Row.jsx';
 import {Stack} from '../../components/layout/Stack.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useWords} from '../../hooks/useWords.js';
-import {ClockBox} from './ClockBox.jsx';
+import {ClockRange} from './ClockRange.jsx';
+import {
+  openingOf,
+  withAnotherBreak,
+  withBreak,
+  withOpening,
+  withoutBreak,
+} from './edit-hours.js';
 
 const USUAL_HOURS = [[10 * 60, 20 * 60]];
-const BREAK_LENGTH = 60;
 
-const lengthOf = ([opens, closes]) => closes - opens;
-
-// An hour's break in the middle of the longest stretch, or null if none has room.
-function withAnotherBreak(ranges) {
-  const longest = [...ranges].sort((a, b) => lengthOf(b) - lengthOf(a))[0];
-  if (
-    ranges.length > MOST_BREAKS ||
-    lengthOf(longest) < BREAK_LENGTH + 2 * SLOT_MINUTES
-  ) {
-    return null;
-  }
-  const start =
-    longest[0] +
-    Math.floor((lengthOf(longest) - BREAK_LENGTH) / 2 / SLOT_MINUTES) *
-      SLOT_MINUTES;
-  return ranges.flatMap(range =>
-    range === longest
-      ? [
-          [range[0], start],
-          [start + BREAK_LENGTH, range[1]],
-        ]
-      : [range],
+function OpenDay({name, ranges, onChange, onCopy}) {
+  const {t} = useWords();
+  const [opens, closes] = openingOf(ranges);
+  const longer = withAnotherBreak(ranges);
+  const named = (...labels) => labels.map(label => `${name}, ${label}`);
+  return (
+    <>
+      <ClockRange
+        labels={named(t('schedule.opens'), t('schedule.closes'))}
+        value={[opens, closes]}
+        within={[0, END_OF_DAY]}
+        onChange={opening => onChange(withOpening(ranges, opening))}
+      />
+      {breaksOf(ranges).map((pause, place) => (
+        <Stack key={place} gap={2} style={styles.pause}>
+          <Text kind="small">{t('schedule.break')}</Text>
+          <ClockRange
+            keepsLength
+            labels={named(t('schedule.breakStarts'), t('schedule.breakEnds'))}
+            value={pause}
+            within={[opens + SLOT_MINUTES, closes - SLOT_MINUTES]}
+            onChange={next => onChange(withBreak(ranges, place, next))}>
+            <IconButton
+              icon="close"
+              size={18}
+              colour="quiet"
+              label={t('schedule.removeBreak')}
+              onPress={() => onChange(withoutBreak(ranges, place))}
+            />
+          </ClockRange>
+        </Stack>
+      ))}
+      <Row spread wrap>
+        {longer && (
+          <Link
+            icon="add"
+            label={t('schedule.addBreak')}
+            onPress={() => onChange(longer)}
+          />
+        )}
+        <Link
+          icon="copy-outline"
+          label={t('schedule.copyHours')}
+          onPress={onCopy}
+        />
+      </Row>
+    </>
   );
 }
 
-export function DayHours({name, ranges, onChange, onCopy}) {
+export function DayHours(props) {
   const {t} = useWords();
+  const {name, ranges, onChange} = props;
   const isOpen = ranges.length > 0;
-  // Opening, each break's start and end, and closing. Each stays between its neighbours.
-  const edges = ranges.flat();
-  const setEdges = next => onChange(inRowsOf(2, next));
-  const longer = isOpen && withAnotherBreak(ranges);
+  // A day that is closed by mistake gets its hours back.
+  const [lastHours, setLastHours] = useState(USUAL_HOURS);
 
-  const clock = (index, label) => (
-    <ClockBox
-      label={`${name}, ${label}`}
-      value={edges[index]}
-      earliest={index > 0 ? edges[index - 1] + SLOT_MINUTES : 0}
-      latest={
-        index < edges.length - 1 ? edges[index + 1] - SLOT_MINUTES : END_OF_DAY
-      }
-      onChange={minute =>
-        setEdges(edges.map((edge, place) => (place === index ? minute : edge)))
-      }
-    />
-  );
+  function toggle() {
+    setLastHours(isOpen ? ranges : lastHours);
+    onChange(isOpen ? [] : lastHours);
+  }
 
   return (
     <Card role="group" aria-label={name} gap={2} style={styles.card}>
@@ -68,55 +89,9 @@ export function DayHours({name, ranges, onChange, onCopy}) {
         label={name}
         note={!isOpen && t('schedule.closed')}
         isOn={isOpen}
-        onChange={isOn => onChange(isOn ? USUAL_HOURS : [])}
+        onChange={toggle}
       />
-      {isOpen && (
-        <>
-          <Row>
-            {clock(0, t('schedule.opens'))}
-            <Text>–</Text>
-            {clock(edges.length - 1, t('schedule.closes'))}
-          </Row>
-          {breaksOf(ranges).map((_, place) => {
-            const index = 2 * place + 1;
-            return (
-              <Stack key={place} gap={2} style={styles.pause}>
-                <Text kind="small">{t('schedule.break')}</Text>
-                <Row>
-                  {clock(index, t('schedule.breakStarts'))}
-                  {clock(index + 1, t('schedule.breakEnds'))}
-                  <IconButton
-                    icon="close"
-                    size={18}
-                    colour="quiet"
-                    label={t('schedule.removeBreak')}
-                    onPress={() =>
-                      setEdges([
-                        ...edges.slice(0, index),
-                        ...edges.slice(index + 2),
-                      ])
-                    }
-                  />
-                </Row>
-              </Stack>
-            );
-          })}
-          <Row spread wrap>
-            {longer && (
-              <Link
-                icon="add"
-                label={t('schedule.addBreak')}
-                onPress={() => onChange(longer)}
-              />
-            )}
-            <Link
-              icon="copy-outline"
-              label={t('schedule.copyHours')}
-              onPress={onCopy}
-            />
-          </Row>
-        </>
-      )}
+      {isOpen && <OpenDay {...props} />}
     </Card>
   );
 }

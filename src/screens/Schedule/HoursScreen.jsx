@@ -35,6 +35,14 @@ function HoursForm({hours: {week: saved, daysOff}}) {
   });
   const {week} = form.values;
 
+  function copyToOpenDays(ranges) {
+    form.set(
+      'week',
+      week.map(day => (day.length > 0 ? ranges : day)),
+    );
+    feedback.say(t('schedule.copied'));
+  }
+
   return (
     <FormPage form={form} action={t('schedule.saveHours')}>
       <Section
@@ -70,12 +78,7 @@ function HoursForm({hours: {week: saved, daysOff}}) {
             name={t(`schedule.weekdays.${weekday}`)}
             ranges={ranges}
             onChange={next => form.set(`week.${weekday}`, next)}
-            onCopy={() =>
-              form.set(
-                'week',
-                week.map(day => (day.length > 0 ? ranges : day)),
-              )
-            }
+            onCopy={() => copyToOpenDays(ranges)}
           />
         ))}
       </Section>

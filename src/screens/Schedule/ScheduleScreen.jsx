@@ -1,13 +1,13 @@
 import {dayOf, toMillis} from '@gyeol/domain/korean-time';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/Banner.jsx';
 import {IconButton} from '../../components/controls/IconButton.jsx';
 import {Link} from '../../components/controls/Link.jsx';
-import {Body} from '../../components/layout/Body.jsx';
 import {Divider} from '../../components/layout/Divider.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
+import {Stack} from '../../components/layout/Stack.jsx';
 import {NoticeBell} from '../../components/NoticeBell.jsx';
 import {Loaded} from '../../components/states/Loaded.jsx';
 import {useAccount} from '../../hooks/useAccount.js';
@@ -19,6 +19,7 @@ import {openTab} from '../../navigation/links.js';
 import {useDayQuery} from '../../queries/schedule.js';
 import {BlockSheet} from './BlockSheet.jsx';
 import {DayTimeline} from './DayTimeline.jsx';
+import {layOutDay} from './lay-out-day.js';
 import {VerificationStatus} from './VerificationStatus.jsx';
 import {WeekStrip} from './WeekStrip.jsx';
 
@@ -28,15 +29,17 @@ function RequestsBanner({requests: {count, firstDeadline}}) {
   const now = useNow();
   return (
     count > 0 && (
-      <Banner
-        tone="waiting"
-        icon="time-outline"
-        text={t('schedule.requestsWaiting', {
-          count,
-          span: format.span(toMillis(firstDeadline) - now),
-        })}
-        onPress={() => openTab(navigation, 'Requests', {tab: 'pending'})}
-      />
+      <Stack gutter style={styles.requests}>
+        <Banner
+          tone="waiting"
+          icon="time-outline"
+          text={t('schedule.requestsWaiting', {
+            count,
+            span: format.span(toMillis(firstDeadline) - now),
+          })}
+          onPress={() => openTab(navigation, 'Requests', {tab: 'pending'})}
+        />
+      </Stack>
     )
   );
 }
@@ -62,7 +65,13 @@ function Diary() {
         icon="add"
         size={28}
         label={t('schedule.block')}
-        onPress={() => open(BlockSheet, {date})}
+        onPress={() =>
+          open(BlockSheet, {
+            date,
+            freeMinutes:
+              query.currentData && layOutDay(query.currentData).freeMinutes,
+          })
+        }
       />
     </>
   );
@@ -71,18 +80,15 @@ function Diary() {
       <WeekStrip
         date={date}
         today={today}
-        week={query.data?.week}
         onChange={day => setPicked(day === today ? null : day)}
       />
       <Divider />
       <Loaded query={query} skeleton="calendar">
         {day => (
-          <Body gap={16}>
-            <View>
-              <RequestsBanner requests={day.requests} />
-            </View>
+          <>
+            <RequestsBanner requests={day.requests} />
             <DayTimeline day={day} />
-          </Body>
+          </>
         )}
       </Loaded>
     </Screen>
@@ -99,3 +105,5 @@ export function ScheduleScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({requests: {paddingTop: 8, paddingBottom: 4}});

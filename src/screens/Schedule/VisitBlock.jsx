@@ -1,4 +1,4 @@
-import {isLive, mayDo, namesOf} from '@gyeol/domain/booking';
+import {isLive, namesOf} from '@gyeol/domain/booking';
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useDesignerActions} from '../../components/bookings/useDesignerActions.js';
@@ -26,15 +26,14 @@ export function VisitBlock({booking, caution, isShort, isNarrow}) {
   const {t, format} = useWords();
   const navigation = useNavigation();
   const now = useNow();
-  const {complete} = useDesignerActions(booking);
+  const {isDue, complete} = useDesignerActions(booking);
   const {id, status, look} = booking;
   const title = dotted([booking.customerName, namesOf(booking.services)]);
-  const isDue =
-    status === 'confirmed' && mayDo('complete', booking, 'designer', now);
   const state =
     {
       pending: t('booking.waitingForYou'),
       confirmed: visitText(t, booking.visitNumber),
+      completed: booking.recordId && t('schedule.recordSaved'),
     }[status] ?? t(`booking.states.${status}`);
 
   return (

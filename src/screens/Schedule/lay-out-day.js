@@ -70,3 +70,12 @@ export function layOutDay({date, week, bookings, blocks}) {
     ),
   };
 }
+
+// What to offer to block: an hour from the first free time at or after
+// `earliest`, or half of it where the rest is taken.
+export function spanToBlock(freeMinutes, earliest) {
+  const from = freeMinutes.find(minute => minute >= earliest) ?? earliest;
+  const isHemmedIn =
+    freeMinutes.includes(from) && !freeMinutes.includes(from + SLOT_MINUTES);
+  return [from, Math.min(END_OF_DAY, from + (isHemmedIn ? SLOT_MINUTES : 60))];
+}

@@ -1,7 +1,9 @@
 import {REASON, namesOf} from '@gyeol/domain/booking';
 import {StatusTag} from '../../components/bookings/StatusTag.jsx';
 import {Button} from '../../components/controls/Button.jsx';
+import {Card} from '../../components/layout/Card.jsx';
 import {Footer} from '../../components/layout/Footer.jsx';
+import {Row} from '../../components/layout/Row.jsx';
 import {Stack} from '../../components/layout/Stack.jsx';
 import {PromptSheet} from '../../components/overlays/PromptSheet.jsx';
 import {Sheet} from '../../components/overlays/Sheet.jsx';
@@ -32,7 +34,7 @@ function CollisionSheet({bookings, onSettle, onClose}) {
   const footer = (
     <Footer>
       <Stack>
-        <Button label={t('schedule.keepBookings')} onPress={settle} />
+        <Button label={t('schedule.keepBookings', {count})} onPress={settle} />
         <Button kind="caution" label={cancelLabel} onPress={cancelAll} />
       </Stack>
     </Footer>
@@ -42,15 +44,22 @@ function CollisionSheet({bookings, onSettle, onClose}) {
       title={t('schedule.collision', {count})}
       footer={footer}
       onClose={onClose}>
-      {bookings.map(booking => (
-        <Stack key={booking.id} gap={2} align="flex-start">
-          <Text kind="strong">
-            {dotted([booking.customerName, namesOf(booking.services)])}
-          </Text>
-          <Text>{blockText(format, booking)}</Text>
-          <StatusTag status={booking.status} />
-        </Stack>
-      ))}
+      <Text>{t('schedule.collisionLead')}</Text>
+      <Stack>
+        {bookings.map(booking => (
+          <Card key={booking.id} gap={2}>
+            <Row spread wrap>
+              <Text kind="strong" shrink>
+                {blockText(format, booking)}
+              </Text>
+              <StatusTag status={booking.status} />
+            </Row>
+            <Text>
+              {dotted([booking.customerName, namesOf(booking.services)])}
+            </Text>
+          </Card>
+        ))}
+      </Stack>
     </Sheet>
   );
 }

@@ -2,8 +2,10 @@ import {SLOT_MINUTES} from '@gyeol/domain/free-time';
 import {Chip} from '../../components/controls/Chip.jsx';
 import {PickerBox} from '../../components/forms/PickerBox.jsx';
 import {Columns, inRowsOf} from '../../components/layout/Columns.jsx';
+import {Row} from '../../components/layout/Row.jsx';
 import {Stack} from '../../components/layout/Stack.jsx';
 import {Sheet} from '../../components/overlays/Sheet.jsx';
+import {Text} from '../../components/Text.jsx';
 import {useOverlays} from '../../hooks/useOverlays.js';
 import {useWords} from '../../hooks/useWords.js';
 
@@ -41,8 +43,7 @@ function ClockSheet({label, value, earliest, latest, onChange, onClose}) {
   );
 }
 
-// Picks a minute of the day, on the half hour, from `earliest` to `latest`.
-export function ClockBox(props) {
+function ClockBox(props) {
   const {format} = useWords();
   const open = useOverlays();
   return (
@@ -53,5 +54,39 @@ export function ClockBox(props) {
         onPress={() => open(ClockSheet, props)}
       />
     </Stack>
+  );
+}
+
+// Picks [from, to] minutes of a day, on the half hour and inside `within`.
+// The end follows a start that passes it, or always with `keepsLength`.
+export function ClockRange({
+  labels,
+  value: [from, to],
+  within: [earliest, latest],
+  keepsLength,
+  onChange,
+  children,
+}) {
+  const endAfter = start =>
+    keepsLength || start >= to ? Math.min(latest, start + to - from) : to;
+  return (
+    <Row gap={6}>
+      <ClockBox
+        label={labels[0]}
+        value={from}
+        earliest={earliest}
+        latest={latest - SLOT_MINUTES}
+        onChange={start => onChange([start, endAfter(start)])}
+      />
+      <Text>–</Text>
+      <ClockBox
+        label={labels[1]}
+        value={to}
+        earliest={from + SLOT_MINUTES}
+        latest={latest}
+        onChange={end => onChange([from, end])}
+      />
+      {children}
+    </Row>
   );
 }
