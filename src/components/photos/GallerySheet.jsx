@@ -1,9 +1,9 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {ActivityIndicator, FlatList, StyleSheet} from 'react-native';
 import {useBusy} from '../../hooks/useBusy.js';
 import {useDevice} from '../../hooks/useDevice.js';
 import {useWords} from '../../hooks/useWords.js';
-import {GUTTER} from '../../theme/index.js';
+import {GUTTER, colours} from '../../theme/index.js';
 import {Tap} from '../controls/Tap.jsx';
 import {Columns, inRowsOf} from '../layout/Columns.jsx';
 import {Sheet} from '../overlays/Sheet.jsx';
@@ -34,7 +34,7 @@ export function GallerySheet({kind = 'photo', onPick, onClose}) {
     loadFirst();
   }, []);
 
-  const [pick] = useBusy(async item => {
+  const [pick, isOpening] = useBusy(async item => {
     const file = await gallery.open(item);
     if (file) {
       onPick(file);
@@ -79,11 +79,20 @@ export function GallerySheet({kind = 'photo', onPick, onClose}) {
           )
         }
       />
+      {isOpening && (
+        <ActivityIndicator
+          size="large"
+          color={colours.white}
+          aria-label={t('common.loading')}
+          style={[StyleSheet.absoluteFill, styles.veil]}
+        />
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  veil: {backgroundColor: colours.scrim},
   list: {flex: 1},
   grid: {gap: 4, padding: GUTTER},
 });

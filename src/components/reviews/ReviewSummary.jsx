@@ -17,7 +17,7 @@ import {Text} from '../Text.jsx';
 import {Stars} from './Stars.jsx';
 
 export function ReviewSummary({summary}) {
-  const {t, language} = useWords();
+  const {t, format, language} = useWords();
   const {
     ratingAvg,
     reviewCount: total,
@@ -34,7 +34,12 @@ export function ReviewSummary({summary}) {
         <Stack align="center" gap={0}>
           <Text kind="score">{ratingText(ratingAvg)}</Text>
           <Stars rating={ratingAvg} />
-          <Text kind="small">{t('reviews.visits', {count: total})}</Text>
+          <Text kind="small">
+            {t('reviews.visits', {
+              count: total,
+              replace: {count: format.number(total)},
+            })}
+          </Text>
         </Stack>
         <Stack grow gap={5}>
           {[...RATINGS].reverse().map(stars => (

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {useWords} from '../../hooks/useWords.js';
 import {Tap} from '../controls/Tap.jsx';
 import {PhotoMark, PhotoRibbon} from '../photos/OnPhoto.jsx';
@@ -7,6 +7,7 @@ import {Photo} from '../photos/Photo.jsx';
 function WorkTile({item: work, onPress}) {
   const {t} = useWords();
   const navigation = useNavigation();
+  const {date} = useRoute().params ?? {};
   const label = work.isVerified
     ? `${work.title}, ${t('work.verified')}`
     : work.title;
@@ -14,7 +15,9 @@ function WorkTile({item: work, onPress}) {
     <Tap
       label={label}
       onPress={() =>
-        onPress ? onPress(work) : navigation.push('Work', {id: work.id})
+        onPress
+          ? onPress(work)
+          : navigation.push('Work', {id: work.id, ...(date && {date})})
       }>
       <Photo url={work.imageUrl}>
         {work.isVerified && (

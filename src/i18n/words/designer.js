@@ -24,8 +24,8 @@ export default {
     '고객에게는 프로필이 이렇게 보여요.',
   ],
   reviewCount: [
-    {one: '{{count}} review', other: '{{count, number}} reviews'},
-    '리뷰 {{count, number}}개',
+    {one: '{{count}} review', other: '{{count}} reviews'},
+    '리뷰 {{count}}개',
   ],
   typeFrom: ['{{type}} from', '{{type}} 최저'],
   verified: ['Verified', '인증'],

@@ -47,8 +47,8 @@ export default {
   ],
   thanks: ['Thank you for your review', '리뷰를 남겨 주셔서 고마워요'],
   visits: [
-    {one: '{{count}} visit', other: '{{count, number}} visits'},
-    '방문 {{count, number}}회',
+    {one: '{{count}} visit', other: '{{count}} visits'},
+    '방문 {{count}}회',
   ],
   whatWasGood: ['What was good?', '어떤 점이 좋았나요?'],
   withPhotos: ['With photos', '사진 리뷰'],

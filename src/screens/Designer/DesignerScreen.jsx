@@ -16,6 +16,7 @@ import {placeOf} from '../../i18n/phrases.js';
 import {linkTo} from '../../navigation/links.js';
 import {useDesignerQuery} from '../../queries/designers.js';
 import {ProfileTabs} from './ProfileTabs.jsx';
+import {useBook} from './useBook.js';
 
 function Actions({designer}) {
   const {language} = useWords();
@@ -45,6 +46,7 @@ function ProfileFooter({designerId}) {
   const {t} = useWords();
   const navigation = useNavigation();
   const account = useAccount();
+  const book = useBook(designerId);
   if (account.id === designerId) {
     return (
       <Footer above={<Hint icon="eye-outline" text={t('designer.ownView')} />}>
@@ -64,10 +66,7 @@ function ProfileFooter({designerId}) {
           label={t('designer.ask')}
           onPress={() => navigation.navigate('NewConsultation', {designerId})}
         />
-        <Button
-          label={t('designer.book')}
-          onPress={() => navigation.navigate('Booking', {designerId})}
-        />
+        <Button label={t('designer.book')} onPress={book} />
       </Footer>
     )
   );

@@ -32,7 +32,10 @@ export function Intro({designer, onReviews, onLayout}) {
           <Tap onPress={onReviews} style={styles.rating}>
             <RatingBadge of={designer} />
             <Text kind="label" colour="brand">
-              {t('designer.reviewCount', {count: reviewCount})}
+              {t('designer.reviewCount', {
+                count: reviewCount,
+                replace: {count: format.number(reviewCount)},
+              })}
             </Text>
           </Tap>
           <Text kind="small">

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {Banner} from '../../components/Banner.jsx';
 import {ServiceLine} from '../../components/designers/ServiceLine.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
@@ -6,18 +5,15 @@ import {useAccount} from '../../hooks/useAccount.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 import {useDesignerQuery} from '../../queries/designers.js';
+import {useBook} from './useBook.js';
 
 function BookableService({item: service}) {
-  const navigation = useNavigation();
-  const book = () =>
-    navigation.navigate('Booking', {
-      designerId: service.designerId,
-      serviceIds: service.id,
-    });
+  const book = useBook(service.designerId);
+  const isCustomer = useAccount().role === 'customer';
   return (
     <ServiceLine
       service={service}
-      onPress={useAccount().role === 'customer' ? book : undefined}
+      onPress={isCustomer ? () => book({serviceIds: service.id}) : undefined}
     />
   );
 }

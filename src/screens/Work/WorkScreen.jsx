@@ -15,6 +15,7 @@ import {useAccount} from '../../hooks/useAccount.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 import {useWorkQuery} from '../../queries/portfolio.js';
+import {useBook} from '../Designer/useBook.js';
 
 // The header may cut a longer title short, so the page repeats it.
 const SHORT_TITLE = 14;
@@ -40,12 +41,9 @@ function WorkFooter({work: {id, designerId, service, isVerified}}) {
   const navigation = useNavigation();
   const account = useAccount();
   const isOnMenu = !service.archivedAt;
-  const book = () =>
-    navigation.navigate('Booking', {
-      designerId,
-      workId: id,
-      ...(isOnMenu && {serviceIds: service.id}),
-    });
+  const book = useBook(designerId);
+  const bookLook = () =>
+    book({workId: id, ...(isOnMenu && {serviceIds: service.id})});
   return (
     <Footer
       figure={isOnMenu && format.won(service.price)}
@@ -62,7 +60,7 @@ function WorkFooter({work: {id, designerId, service, isVerified}}) {
         <Button
           label={t('work.book')}
           disabled={account.role !== 'customer'}
-          onPress={book}
+          onPress={bookLook}
         />
       )}
     </Footer>
