@@ -37,6 +37,9 @@ body {
 #phone * {
   scrollbar-width: none;
 }
+#phone textarea {
+  field-sizing: content;
+}
 #phone > div {
   min-width: 0;
 }

@@ -1,4 +1,3 @@
-import {StyleSheet} from 'react-native';
 import {Rail} from '../layout/Rail.jsx';
 import {Row} from '../layout/Row.jsx';
 import {Chip} from './Chip.jsx';
@@ -30,10 +29,8 @@ export function Choices({
   return scrolls ? (
     <Rail>{chips}</Rail>
   ) : (
-    <Row wrap style={styles.tight}>
+    <Row wrap rowGap={0}>
       {chips}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({tight: {rowGap: 0}});

@@ -5,6 +5,7 @@ export function Row({align = 'center', wrap, spread, style, ...props}) {
   return (
     <Stack
       align={align}
+      rowGap={4}
       style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
       {...props}
     />
@@ -13,6 +14,6 @@ export function Row({align = 'center', wrap, spread, style, ...props}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  wrap: {flexWrap: 'wrap', rowGap: 4},
+  wrap: {flexWrap: 'wrap'},
   spread: {justifyContent: 'space-between'},
 });

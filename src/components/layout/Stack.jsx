@@ -1,11 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 import {GUTTER} from '../../theme/index.js';
 
-export function Stack({gap = 8, align, grow, gutter, style, ...props}) {
+export function Stack({
+  gap = 8,
+  rowGap = gap,
+  align,
+  grow,
+  gutter,
+  style,
+  ...props
+}) {
   return (
     <View
       style={[
-        {gap, alignItems: align},
+        {columnGap: gap, rowGap, alignItems: align},
         grow && styles.grow,
         gutter && styles.gutter,
         style,
