@@ -51,13 +51,14 @@ function refuseAny(names, complaint) {
   }
 }
 
+const isNativeLibrary = name =>
+  name !== 'react-native' &&
+  readdirSync(`node_modules/${name}`).some(file => file.endsWith('.podspec'));
+
 function checkAutolinking() {
   const {dependencies: linked} = JSON.parse(node([CLI, 'config']));
   const native = Object.keys(readJson('package.json').dependencies).filter(
-    name =>
-      readdirSync(`node_modules/${name}`).some(file =>
-        file.endsWith('.podspec'),
-      ),
+    isNativeLibrary,
   );
   refuseAny(
     native.filter(
