@@ -39,7 +39,7 @@ export const {
       write('PUT /consultations/:id/public', 'Consultation'),
     ),
     answer: build.mutation(
-      write('POST /consultations/:id/answers', 'Consultation'),
+      write('POST /consultations/:id/answers', 'Consultation', 'Booking'),
     ),
     sendMessage: build.mutation(
       write('POST /answers/:answerId/messages', 'Consultation'),
@@ -48,7 +48,7 @@ export const {
       write('POST /answers/:id/preview', 'Consultation'),
     ),
     suggestBooking: build.mutation(
-      write('POST /answers/:id/suggestions', 'Consultation'),
+      write('POST /answers/:id/suggestions', 'Consultation', 'Booking'),
     ),
   }),
 });

@@ -20,6 +20,7 @@ export function ReportSheet({target, onClose}) {
       feedback.succeeded(t('trust.reported'));
     },
   });
+  const chosen = form.values.reason;
   const thing = TARGET_NAMES[target.targetType][language].toLowerCase();
   return (
     <FormSheet
@@ -31,6 +32,7 @@ export function ReportSheet({target, onClose}) {
         form={form}
         name="reason"
         label={t('trust.whatIsWrong')}
+        hint={chosen && t(`trust.reasonNotes.${chosen}`)}
         options={REPORT_FIELDS.reason.choices}
         labelOf={reason => t(`trust.reasons.${reason}`)}
       />

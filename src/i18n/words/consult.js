@@ -1,4 +1,8 @@
 export default {
+  adviceNote: [
+    'Shared by the person who asked. Names, photos and prices are left out.',
+    '질문한 분이 공개한 상담이에요. 이름, 사진, 가격은 보이지 않아요.',
+  ],
   allDesigners: ['All designers', '모든 디자이너'],
   answer: ['Answer', '답변하기'],
   answerHint: [
@@ -11,6 +15,8 @@ export default {
     '답변 {{count}}개',
   ],
   answerSent: ['Answer sent', '답변을 보냈어요'],
+  asked: ['Question', '질문'],
+  askedYou: ['Asked you directly', '지명 상담'],
   askOwn: ['Ask about your own hair', '내 머리도 상담하기'],
   askShort: ['Ask', '질문하기'],
   close: ['Close consultation', '상담 종료'],
@@ -19,6 +25,10 @@ export default {
     '내용을 보거나 제안으로 예약할 수는 있지만, 새 글은 더 쓸 수 없어요.',
   ],
   closeTitle: ['Close this consultation?', '상담을 종료할까요?'],
+  designerAnswers: [
+    {one: '{{count}} designer answered', other: '{{count}} designers answered'},
+    '디자이너 답변 {{count}}개',
+  ],
   fromLookbook: ['Pick from my lookbook', '룩북에서 고르기'],
   generate: ['Generate preview', '미리보기 만들기'],
   generateNote: [
@@ -27,6 +37,7 @@ export default {
   ],
   generating: ['Generating the preview…', '미리보기를 만드는 중…'],
   isPublic: ['Shared in Advice', '상담 모음에 공개 중'],
+  licenceChecked: ['Verified designer', '인증 디자이너'],
   lockedPhotos: [
     {
       one: '{{count}} more photo opens once you answer.',
@@ -37,8 +48,17 @@ export default {
   makePrivate: ['Make it private again', '다시 비공개로'],
   makePublic: ['Let others read it in Advice', '상담 모음에 공개'],
   message: ['Message', '메시지'],
+  nearYou: ['Your area', '내 지역'],
   new: ['New Consultation', '새 상담'],
   noAdvice: ['No shared advice yet', '아직 공개된 상담이 없어요'],
+  noAdviceHint: [
+    'Questions that people choose to share appear here.',
+    '공개로 설정한 상담이 여기에 모여요.',
+  ],
+  noLooksHint: [
+    'Save a style or a designer’s work to use it here.',
+    '스타일이나 작품을 저장하면 여기서 고를 수 있어요.',
+  ],
   noneInbox: ['Your inbox is empty', '받은 상담이 없어요'],
   noneInboxHint: [
     'Questions sent to you, and those you answer, are kept here.',
@@ -56,6 +76,10 @@ export default {
   noneOpenHint: [
     'New ones from your area will show first.',
     '새 질문은 내 지역부터 보여 드려요.',
+  ],
+  noServices: [
+    'Add a service under Portfolio first.',
+    '포트폴리오에서 시술 메뉴를 먼저 추가해 주세요.',
   ],
   notYet: [
     'You can answer once you are approved',
@@ -75,7 +99,11 @@ export default {
     {one: '{{count}} photo', other: '{{count}} photos'},
     '사진 {{count}}장',
   ],
-  preview: ['AI-made preview', 'AI가 만든 미리보기'],
+  placesLeft: [
+    {one: 'Room for {{count}} answer', other: 'Room for {{count}} answers'},
+    '답변 {{count}}자리 남음',
+  ],
+  preview: ['AI-made preview', 'AI 미리보기'],
   previewFailed: [
     'The preview couldn’t be made.',
     '미리보기를 만들지 못했어요.',
@@ -112,21 +140,28 @@ export default {
   ],
   seenByOne: [
     'Only {{name}} sees your question and photos.',
-    '{{name}} 디자이너만 질문과 사진을 봐요.',
+    '{{name}}님만 질문과 사진을 볼 수 있어요.',
   ],
+  seeOpen: ['Find a question', '답변할 질문 찾기'],
   send: ['Send question', '질문 보내기'],
   sendAnswer: ['Send answer', '답변 보내기'],
   sendSuggestion: ['Send suggestion', '제안 보내기'],
   service: ['Service', '시술 메뉴'],
   suggest: ['Suggest a booking', '예약 제안'],
   suggested: ['Suggested booking', '예약 제안'],
-  times: ['Up to three times', '시간 (세 개까지)'],
+  thisDesigner: ['this designer', '선택한 디자이너'],
+  timeGone: ['no longer free', '마감'],
+  times: ['Up to three times', '제안할 시간 (최대 3개)'],
+  timesGone: [
+    'These times have gone. Reply to ask for others.',
+    '제안된 시간이 모두 마감됐어요. 답장으로 다른 시간을 물어보세요.',
+  ],
   timesHint: [
     'They aren’t held. The suggestion lasts 72 hours.',
     '시간을 잡아 두지는 않아요. 제안은 72시간 동안 유효해요.',
   ],
   toAll: ['To all designers', '모든 디자이너에게'],
-  toOne: ['To {{name}}', '{{name}} 디자이너에게'],
+  toOne: ['To {{name}}', '{{name}}님에게'],
   unread: ['New', '새 소식'],
   waiting: ['Waiting for an answer', '답변을 기다리고 있어요'],
   waitingHint: [
@@ -134,8 +169,16 @@ export default {
     '답변이 오면 바로 알려 드릴게요.',
   ],
   whom: ['Ask', '받는 사람'],
-  whoSees: ['Who will see what', '누가 무엇을 보나요'],
+  whomHint: [
+    'To ask one designer, start from their profile.',
+    '한 명에게만 묻고 싶다면 디자이너 프로필에서 시작해 주세요.',
+  ],
+  whoSees: ['Who will see what', '공개 범위'],
   yourAnswer: ['Your answer', '답변'],
+  yourTimesGone: [
+    'These times have gone. You can suggest others.',
+    '제안한 시간이 모두 마감됐어요. 다른 시간을 제안해 보세요.',
+  ],
   states: {
     open: ['Open', '답변 대기'],
     answered: ['Answered', '답변 완료'],
@@ -149,7 +192,7 @@ export default {
   tabs: {
     mine: ['My questions', '내 상담'],
     advice: ['Advice', '상담 모음'],
-    open: ['Open consultations', '열린 상담'],
+    open: ['Open consultations', '전체 상담'],
     inbox: ['My inbox', '내 상담함'],
   },
 };

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {Link} from '../../components/controls/Link.jsx';
 import {TabStrip} from '../../components/controls/TabStrip.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
@@ -5,6 +6,7 @@ import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {QueryList} from '../../components/states/QueryList.jsx';
 import {useAccount} from '../../hooks/useAccount.js';
 import {useTabs} from '../../hooks/useTabs.js';
+import {useWatching} from '../../hooks/useWatching.js';
 import {useWords} from '../../hooks/useWords.js';
 import {openTab} from '../../navigation/links.js';
 import {
@@ -17,6 +19,7 @@ import {ThreadCard} from './ThreadCard.jsx';
 
 function Inbox({asking}) {
   const {t} = useWords();
+  const navigation = useNavigation();
   const empty = asking ? (
     <EmptyState
       icon="chatbubbles-outline"
@@ -29,6 +32,10 @@ function Inbox({asking}) {
       icon="chatbubbles-outline"
       title={t('consult.noneInbox')}
       text={t('consult.noneInboxHint')}
+      action={{
+        label: t('consult.seeOpen'),
+        onPress: () => navigation.setParams({tab: 'open'}),
+      }}
     />
   );
   return (
@@ -45,8 +52,9 @@ function OpenQuestions() {
   const {t} = useWords();
   return (
     <QueryList
-      query={useOpenConsultationsInfiniteQuery()}
+      query={useOpenConsultationsInfiniteQuery(undefined, useWatching())}
       Item={ThreadCard}
+      itemProps={{isOffered: true}}
       skeleton="paragraphs"
       empty={
         <EmptyState
@@ -70,6 +78,7 @@ function AdviceList({asking}) {
         <EmptyState
           icon="bulb-outline"
           title={t('consult.noAdvice')}
+          text={t('consult.noAdviceHint')}
           action={asking}
         />
       }

@@ -20,7 +20,9 @@ import {useDesignerQuery} from '../../queries/designers.js';
 import {useScrapsQuery} from '../../queries/saved.js';
 import {ReferenceField} from './ReferenceField.jsx';
 
+// Whom she can name: the designer that she came from, and her favourites.
 function useAudience(firstDesignerId) {
+  const {t} = useWords();
   const first = useDesignerQuery(
     {id: firstDesignerId},
     {skip: !firstDesignerId},
@@ -29,7 +31,9 @@ function useAudience(firstDesignerId) {
     ({targetType, target}) => targetType === 'designer' && target,
   );
   return new Map([
-    ...(first ? [[first.id, first.displayName]] : []),
+    ...(firstDesignerId
+      ? [[firstDesignerId, first?.displayName ?? t('consult.thisDesigner')]]
+      : []),
     ...favourites.map(({targetId, target}) => [targetId, target.displayName]),
   ]);
 }
@@ -85,6 +89,8 @@ export function NewConsultationScreen({navigation, route: {params}}) {
           form={form}
           name="designerId"
           label={t('consult.whom')}
+          hint={names.size === 0 && t('consult.whomHint')}
+          scrolls
           options={[null, ...names.keys()]}
           labelOf={id => names.get(id) ?? t('consult.allDesigners')}
         />

@@ -6,6 +6,7 @@ import {Sheet} from '../../components/overlays/Sheet.jsx';
 import {Photo} from '../../components/photos/Photo.jsx';
 import {PhotoField} from '../../components/photos/PhotoField.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {Waiting} from '../../components/states/Loaded.jsx';
 import {useSavedLookbook} from '../../hooks/useKept.js';
 import {useOverlays} from '../../hooks/useOverlays.js';
 import {useWords} from '../../hooks/useWords.js';
@@ -15,7 +16,8 @@ const COLUMNS = 3;
 
 function LookbookSheet({onPick, onClose}) {
   const {t, language} = useWords();
-  const items = (useSavedLookbook().data ?? []).filter(item => item.imageUrl);
+  const query = useSavedLookbook();
+  const items = (query.data ?? []).filter(item => item.imageUrl);
   function pick(id) {
     onPick(id);
     onClose();
@@ -35,8 +37,13 @@ function LookbookSheet({onPick, onClose}) {
             ))}
           </Columns>
         ))}
-        {items.length === 0 && (
-          <EmptyState icon="bookmark-outline" title={t('myStyle.noLooks')} />
+        {!query.data && <Waiting inline query={query} skeleton="rail" />}
+        {query.data && items.length === 0 && (
+          <EmptyState
+            icon="bookmark-outline"
+            title={t('myStyle.noLooks')}
+            text={t('consult.noLooksHint')}
+          />
         )}
       </Stack>
     </Sheet>

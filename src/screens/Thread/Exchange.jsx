@@ -18,9 +18,11 @@ import {useOverlays} from '../../hooks/useOverlays.js';
 import {useWords} from '../../hooks/useWords.js';
 import {designerNameOr, dotted} from '../../i18n/phrases.js';
 import {colours, radii} from '../../theme/index.js';
-import {Preview} from './Preview.jsx';
+import {PreviewPicture, PreviewProgress} from './Preview.jsx';
 import {SuggestionCard} from './SuggestionCard.jsx';
 import {SuggestionSheet} from './SuggestionSheet.jsx';
+
+const FITS_BESIDE_PREVIEW = 200;
 
 function Bubble({message}) {
   const {t, format} = useWords();
@@ -45,6 +47,29 @@ function Bubble({message}) {
   );
 }
 
+function AnswerBody({answer: {text, moderation, previewImageUrl}}) {
+  const {t} = useWords();
+  if (!text) {
+    return (
+      <Hint icon="eye-off-outline" text={t(`trust.states.${moderation}`)} />
+    );
+  }
+  const picture = previewImageUrl && <PreviewPicture url={previewImageUrl} />;
+  return text.length <= FITS_BESIDE_PREVIEW ? (
+    <Row gap={12} align="flex-start">
+      {picture}
+      <Text colour="ink" grow>
+        {text}
+      </Text>
+    </Row>
+  ) : (
+    <>
+      <Text colour="ink">{text}</Text>
+      {picture}
+    </>
+  );
+}
+
 export function Exchange({thread, answer, isOpen}) {
   const {t, format} = useWords();
   const open = useOverlays();
@@ -53,8 +78,9 @@ export function Exchange({thread, answer, isOpen}) {
   const {id, designer, designerId, text} = answer;
   const isCustomer = thread.standing === 'customer';
   const name = designerNameOr(t, designer?.displayName);
+  const reportOption = useReportOption('answer', id);
   const options = [
-    useReportOption('answer', id),
+    text && reportOption,
     useBlockOption(designerId, designer?.displayName),
   ];
   const followUps = [...answer.suggestions, ...answer.messages].sort(
@@ -64,7 +90,7 @@ export function Exchange({thread, answer, isOpen}) {
 
   return (
     <>
-      <Row gap={0}>
+      <Row gap={0} style={isCustomer && styles.withMenu}>
         <Stack grow>
           <Tap
             disabled={!designer}
@@ -88,15 +114,8 @@ export function Exchange({thread, answer, isOpen}) {
           <MoreButton title={name} size={18} colour="quiet" options={options} />
         )}
       </Row>
-      {text ? (
-        <Text colour="ink">{text}</Text>
-      ) : (
-        <Hint
-          icon="eye-off-outline"
-          text={t(`trust.states.${answer.moderation}`)}
-        />
-      )}
-      <Preview thread={thread} answer={answer} mayStart={mayAdd} />
+      <AnswerBody answer={answer} />
+      <PreviewProgress thread={thread} answer={answer} mayStart={mayAdd} />
       {followUps.map(item =>
         item.times ? (
           <SuggestionCard
@@ -123,6 +142,7 @@ export function Exchange({thread, answer, isOpen}) {
 }
 
 const styles = StyleSheet.create({
+  withMenu: {marginRight: -10},
   mine: {justifyContent: 'flex-end'},
   bubble: {
     maxWidth: '82%',

@@ -1,5 +1,5 @@
 import {MOST_PREVIEW_TRIES, mayTryPreview} from '@gyeol/domain/consultations';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/controls/Button.jsx';
 import {Hint} from '../../components/Hint.jsx';
 import {Card} from '../../components/layout/Card.jsx';
@@ -10,8 +10,6 @@ import {Text} from '../../components/Text.jsx';
 import {useWords} from '../../hooks/useWords.js';
 import {useRequestPreviewMutation} from '../../queries/consultations.js';
 import {colours} from '../../theme/index.js';
-
-const PREVIEW_WIDTH = 180;
 
 // The code of the reason why this thread can have no preview, or null.
 export function previewRefusalOf({
@@ -25,24 +23,24 @@ export function previewRefusalOf({
   return ownPhotoCount > 0 && hasReference ? null : 'preview_needs_photos';
 }
 
-export function Preview({thread, answer, mayStart}) {
+export function PreviewPicture({url}) {
   const {t} = useWords();
-  const [requestPreview] = useRequestPreviewMutation();
-  const {id, previewStatus, previewImageUrl, previewTries} = answer;
   const label = t('consult.preview');
+  return (
+    <View style={styles.picture}>
+      <OpenablePhoto urls={[url]} label={label}>
+        <PhotoLabel icon="sparkles" label={label} />
+      </OpenablePhoto>
+    </View>
+  );
+}
 
-  if (previewImageUrl) {
-    return (
-      <Row>
-        <OpenablePhoto
-          urls={[previewImageUrl]}
-          label={label}
-          width={PREVIEW_WIDTH}>
-          <PhotoLabel icon="sparkles" label={label} />
-        </OpenablePhoto>
-      </Row>
-    );
-  }
+// Everything before the picture: the wait, a failure, and the way to start one.
+export function PreviewProgress({thread, answer, mayStart}) {
+  const {t, explain} = useWords();
+  const [requestPreview] = useRequestPreviewMutation();
+  const {id, previewStatus, previewTries} = answer;
+
   if (previewStatus === 'generating') {
     return (
       <Card filled>
@@ -58,6 +56,9 @@ export function Preview({thread, answer, mayStart}) {
     <>
       {hasFailed && (
         <Hint icon="alert-circle-outline" text={t('consult.previewFailed')} />
+      )}
+      {hasFailed && mayStart && !mayTryPreview(answer) && (
+        <Hint text={explain({code: 'preview_no_tries_left'})} />
       )}
       {mayStart && !previewRefusalOf(thread) && mayTryPreview(answer) && (
         <Button
@@ -77,3 +78,5 @@ export function Preview({thread, answer, mayStart}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({picture: {width: '46%'}});

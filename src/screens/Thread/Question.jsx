@@ -1,11 +1,13 @@
 import {photoIdOf} from '@gyeol/domain/photos';
 import {regionName} from '@gyeol/domain/regions';
+import {StyleSheet} from 'react-native';
 import {Hint} from '../../components/Hint.jsx';
 import {Card} from '../../components/layout/Card.jsx';
 import {Row} from '../../components/layout/Row.jsx';
 import {PhotoMark} from '../../components/photos/OnPhoto.jsx';
 import {OpenablePhoto} from '../../components/photos/OpenablePhoto.jsx';
 import {Text} from '../../components/Text.jsx';
+import {audienceText} from '../../components/ThreadStatusTag.jsx';
 import {useNow} from '../../hooks/useNow.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
@@ -19,7 +21,7 @@ export function Question({thread}) {
     thread.ownPhotoCount + Number(thread.hasReference) - urls.length;
   const about =
     standing === 'customer'
-      ? [thread.isPublic && t('consult.isPublic')]
+      ? [audienceText(t, thread), thread.isPublic && t('consult.isPublic')]
       : [thread.customerName, regionName(thread.regionCode, language)];
   return (
     <Card filled>
@@ -28,7 +30,7 @@ export function Question({thread}) {
       </Text>
       <Text kind="lead">{thread.question}</Text>
       {urls.length > 0 && (
-        <Row wrap gap={6}>
+        <Row wrap align="flex-end">
           {urls.map((url, index) => {
             const isReference = url === referencePhotoUrl;
             return (
@@ -36,17 +38,19 @@ export function Question({thread}) {
                 key={photoIdOf(url)}
                 urls={urls}
                 index={index}
-                width={60}
+                width={56}
                 size="thumb"
                 label={isReference ? t('consult.reference') : undefined}>
                 {isReference && <PhotoMark icon="lock-closed" />}
               </OpenablePhoto>
             );
           })}
+          {referencePhotoUrl && standing === 'customer' && (
+            <Text kind="small" style={styles.note}>
+              {t('consult.referenceSeen')}
+            </Text>
+          )}
         </Row>
-      )}
-      {referencePhotoUrl && standing === 'customer' && (
-        <Hint icon="lock-closed-outline" text={t('consult.referenceSeen')} />
       )}
       {lockedCount > 0 && (
         <Hint
@@ -60,3 +64,5 @@ export function Question({thread}) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({note: {flexGrow: 1, flexBasis: 120}});

@@ -18,15 +18,27 @@ import {
   textStyles,
 } from '../../theme/index.js';
 
+const TALLEST = 120;
+const BLANK = {text: ''};
+
+const isWritten = ({text}) => text.trim() !== '';
+
+// Each exchange keeps its own draft.
 export function ReplyBar({answerId, name}) {
   const {t} = useWords();
   const feedback = useFeedback();
   const isOffline = useIsOffline();
   const [sendMessage] = useSendMessageMutation();
   // The id stays with the text, so sending it again after a failure cannot double it.
-  const [draft, setDraft] = useState({text: ''});
-  const hasText = draft.text.trim() !== '';
-  useLeaveGuard(hasText);
+  const [drafts, setDrafts] = useState({});
+  const [contentHeight, setContentHeight] = useState(0);
+  const draft = drafts[answerId] ?? BLANK;
+  const hasText = isWritten(draft);
+  useLeaveGuard(Object.values(drafts).some(isWritten));
+  const minHeight = Math.min(
+    TALLEST,
+    Math.max(TOUCH_TARGET, hasText ? contentHeight : 0),
+  );
 
   const [send, isSending] = useBusy(async () => {
     const {problem} = MESSAGE.read(draft.text);
@@ -34,7 +46,9 @@ export function ReplyBar({answerId, name}) {
       return feedback.say(t(`fields.${problem.code}`, {max: problem.max}));
     }
     await sendMessage({...draft, answerId}).unwrap();
-    setDraft(current => (current === draft ? {text: ''} : current));
+    setDrafts(current =>
+      current[answerId] === draft ? {...current, [answerId]: BLANK} : current,
+    );
   });
 
   const label = t('consult.replyTo', {name});
@@ -45,10 +59,15 @@ export function ReplyBar({answerId, name}) {
         placeholder={label}
         placeholderTextColor={colours.quiet}
         multiline
-        rows={hasText ? 3 : 1}
+        rows={1}
         value={draft.text}
-        onChangeText={text => setDraft({text, id: uuid()})}
-        style={[textStyles.lead, styles.input]}
+        onChangeText={text =>
+          setDrafts({...drafts, [answerId]: {text, id: uuid()}})
+        }
+        onContentSizeChange={({nativeEvent}) =>
+          setContentHeight(nativeEvent.contentSize.height)
+        }
+        style={[textStyles.lead, styles.input, {minHeight}]}
       />
       <IconButton
         icon="arrow-up-circle"
@@ -72,8 +91,7 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
-    minHeight: TOUCH_TARGET,
-    maxHeight: 120,
+    maxHeight: TALLEST,
     paddingHorizontal: 12,
     paddingVertical: 10,
     borderRadius: radii.control,

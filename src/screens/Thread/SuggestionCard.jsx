@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button.jsx';
 import {Chip} from '../../components/controls/Chip.jsx';
+import {Hint} from '../../components/Hint.jsx';
 import {Card} from '../../components/layout/Card.jsx';
 import {Columns} from '../../components/layout/Columns.jsx';
 import {Row} from '../../components/layout/Row.jsx';
@@ -67,6 +68,13 @@ export function SuggestionCard({suggestion, designerId, isCustomer}) {
           />
         ))}
       </Columns>
+      {state === 'open' && !chosen && (
+        <Hint
+          text={
+            isCustomer ? t('consult.timesGone') : t('consult.yourTimesGone')
+          }
+        />
+      )}
       {isCustomer && state === 'open' && (
         <Button
           label={t('designer.book')}

@@ -2,6 +2,7 @@ import {MOST_SUGGESTED_TIMES} from '@gyeol/domain/consultations';
 import {PRICE} from '@gyeol/domain/designers';
 import {
   TimePicker,
+  isOffered,
   useBookableDays,
 } from '../../components/bookings/TimePicker.jsx';
 import {Chip} from '../../components/controls/Chip.jsx';
@@ -10,10 +11,12 @@ import {ChoiceField} from '../../components/forms/ChoiceField.jsx';
 import {Field} from '../../components/forms/Field.jsx';
 import {TextField} from '../../components/forms/TextField.jsx';
 import {Row} from '../../components/layout/Row.jsx';
+import {Waiting} from '../../components/states/Loaded.jsx';
 import {useAccount} from '../../hooks/useAccount.js';
 import {useFeedback} from '../../hooks/useFeedback.js';
 import {mustBe} from '../../hooks/useForm.js';
 import {useWords} from '../../hooks/useWords.js';
+import {dotted} from '../../i18n/phrases.js';
 import {useFreeTimesQuery} from '../../queries/bookings.js';
 import {useOwnProfileQuery} from '../../queries/designers.js';
 
@@ -29,7 +32,8 @@ export function SuggestionFields({form}) {
   const {t, format} = useWords();
   const feedback = useFeedback();
   const {id: designerId} = useAccount();
-  const menu = useOwnProfileQuery().data?.services ?? [];
+  const profile = useOwnProfileQuery();
+  const menu = profile.data?.services;
   const {serviceId, times} = form.values;
   const query = useFreeTimesQuery(
     {designerId, serviceIds: serviceId, ...useBookableDays()},
@@ -52,12 +56,18 @@ export function SuggestionFields({form}) {
     }
   }
 
+  if (!menu) {
+    return <Waiting inline query={profile} skeleton="chips" />;
+  }
+  const hasGone = time =>
+    query.isSuccess && !query.isFetching && !isOffered(query, time);
   return (
     <>
       <ChoiceField
         form={form}
         name="serviceId"
         label={t('consult.service')}
+        hint={menu.length === 0 && t('consult.noServices')}
         options={menu.map(({id}) => id)}
         labelOf={id => serviceOf(id).name}
         onChange={chooseService}
@@ -74,8 +84,12 @@ export function SuggestionFields({form}) {
               {times.map(time => (
                 <Chip
                   key={time}
-                  isOn
-                  label={format.dayTime(time)}
+                  isOn={!hasGone(time)}
+                  icon={hasGone(time) && 'alert-circle'}
+                  label={dotted([
+                    format.dayTime(time),
+                    hasGone(time) && t('consult.timeGone'),
+                  ])}
                   endIcon="close"
                   onPress={() => toggleTime(time)}
                 />
