@@ -1,4 +1,4 @@
-import {accountChanged} from '../store/session.js';
+import {accountChanged, selectUser} from '../store/session.js';
 import {api} from './api.js';
 import {read, wholeList, write} from './endpoints.js';
 
@@ -17,6 +17,18 @@ export const accountApi = api.injectEndpoints({
     editAccount: build.mutation({
       ...write('PATCH /me', 'Designer'),
       ...updatesAccount,
+    }),
+    // A switch moves at once, so that a second tap builds on the first.
+    changeSettings: build.mutation({
+      ...write('PATCH /me'),
+      onQueryStarted(changes, {dispatch, getState, queryFulfilled}) {
+        const before = selectUser(getState());
+        const undoing = Object.keys(changes).map(name => [name, before[name]]);
+        const apply = values =>
+          dispatch(accountChanged({...values, id: before.id}));
+        apply(changes);
+        queryFulfilled.catch(() => apply(Object.fromEntries(undoing)));
+      },
     }),
     deletionEffects: build.query(read('/me/deletion', 'Booking')),
     requestDeletion: build.mutation(write('POST /me/deletion')),
@@ -37,7 +49,9 @@ export const accountApi = api.injectEndpoints({
 });
 
 export const {
+  useAccountQuery,
   useEditAccountMutation,
+  useChangeSettingsMutation,
   useDeletionEffectsQuery,
   useRequestDeletionMutation,
   useUndoDeletionMutation,

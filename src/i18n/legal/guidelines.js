@@ -1,6 +1,8 @@
 export const GUIDELINES = {
+  icon: 'people-outline',
   en: {
     title: 'Community guidelines',
+    summary: 'These apply to everything that anyone posts on Gyeol.',
     sections: {
       'Keep it about hair':
         'Gyeol is for hair services only. Don’t advertise anything else, or send the same thing again and again.',
@@ -18,6 +20,7 @@ export const GUIDELINES = {
   },
   ko: {
     title: '커뮤니티 가이드라인',
+    summary: '결에 올리는 모든 글과 사진에 적용되는 약속이에요.',
     sections: {
       '헤어 이야기만 나눠요':
         '결은 헤어 시술만 다뤄요. 다른 상품을 광고하거나 같은 글을 반복해서 올리지 마세요.',

@@ -67,6 +67,14 @@ export default {
   ],
   subject: ['Subject', '제목'],
   suspended: ['Your account is suspended', '계정 이용이 정지됐어요'],
+  suspendedText: [
+    'If you think we were wrong, tell us under Contact Us.',
+    '이의가 있으면 문의하기로 알려 주세요.',
+  ],
+  ticketSent: [
+    'Sent. Our reply will show here.',
+    '문의를 보냈어요. 답변은 여기서 볼 수 있어요.',
+  ],
   unblock: ['Unblock', '차단 해제'],
   verified: ['Verified details', '인증된 정보'],
   verifiedNote: [
@@ -79,7 +87,7 @@ export default {
       one: '{{count}} future booking will be cancelled.',
       other: '{{count}} future bookings will be cancelled.',
     },
-    '앞으로의 예약 {{count}}건이 취소돼요.',
+    '예정된 예약 {{count}}건이 취소돼요.',
   ],
   writeToUs: ['Write to us', '문의 쓰기'],
   deletion: {
@@ -95,10 +103,10 @@ export default {
       'Your reviews stay, without your name, photos or hair traits. Works published from your records come down.',
       '리뷰는 이름, 사진, 모발 정보 없이 남고, 내 기록으로 만든 작품은 내려가요.',
     ],
-    nowTitle: ['At once', '바로'],
+    nowTitle: ['At once', '요청 즉시'],
     now: [
       'You are hidden from others and signed out everywhere. Future bookings are cancelled, and the other side is told.',
-      '다른 사람에게 보이지 않게 되고 모든 기기에서 로그아웃돼요. 앞으로의 예약은 취소되고 상대에게 알려요.',
+      '다른 사람에게 보이지 않게 되고 모든 기기에서 로그아웃돼요. 예정된 예약은 취소되고 상대에게 알려요.',
     ],
     undoTitle: ['For 7 days', '7일 동안'],
     thenTitle: ['After 7 days', '7일 후'],
@@ -106,7 +114,7 @@ export default {
       'Your account, records and photos are removed for good, and we confirm by email.',
       '계정과 기록, 사진을 완전히 지우고 메일로 알려 드려요.',
     ],
-    staysTitle: ['What stays', '남는 것'],
+    staysTitle: ['What stays', '남는 정보'],
   },
   menu: {
     HairProfile: ['Hair Profile', '헤어 프로필'],

@@ -2,10 +2,8 @@ export default {
   add: ['Add a style', '스타일 추가'],
   chooseVideo: ['Choose a video', '영상 고르기'],
   edit: ['Edit style', '스타일 수정'],
-  hasVideo: [
-    'Has a video. Tap to replace it.',
-    '영상이 있어요. 눌러서 바꿔요.',
-  ],
+  hasVideo: ['Has a video. Tap to replace it.', '등록된 영상 바꾸기'],
+  photosHint: ['The first is the cover.', '첫 번째 사진이 대표 사진이에요.'],
   restore: ['Bring back', '다시 올리기'],
   retire: ['Retire', '내리기'],
   retireBody: [

@@ -1,10 +1,12 @@
 export default {
   approve: ['Approve', '승인'],
   asReported: ['As it was when reported', '신고 당시 내용'],
+  born: ['born {{date}}', '{{date}}생'],
   checkLicence: [
     'Check that the name and birth date on the licence match. Tap it to enlarge.',
     '면허증의 이름과 생년월일이 같은지 확인해 주세요. 누르면 크게 보여요.',
   ],
+  counted: ['Counted in all', '전체 집계'],
   decided: ['Decision logged', '처리했어요'],
   devices: ['Devices by campaign', '캠페인별 기기 수'],
   devicesHint: [
@@ -12,13 +14,21 @@ export default {
     '{{link}} 같은 링크로 앱을 열면 집계돼요. 계정과는 연결되지 않아요.',
   ],
   gone: ['The author has deleted it.', '작성자가 삭제했어요.'],
+  hidden: ['Hidden', '숨김'],
+  hiddenNow: ['Hidden now', '숨김 처리'],
   joined: ['joined {{date}}', '{{date}} 가입'],
   left: ['{{span}} left', '{{span}} 남음'],
   lift: ['Lift suspension', '정지 해제'],
+  longestWait: ['Longest wait', '최장 대기'],
+  nextDue: ['Next due', '다음 기한'],
   noApplicants: ['Nobody is waiting', '기다리는 디자이너가 없어요'],
   noApplicantsHint: [
     'Designers appear here once they send a licence.',
     '면허증을 제출하면 여기에 보여요.',
+  ],
+  noBookings: [
+    'There are no future bookings to cancel.',
+    '취소될 예약은 없어요.',
   ],
   noCampaigns: [
     'No campaign link opened yet',
@@ -44,18 +54,25 @@ export default {
     'Messages from Contact Us arrive under Open.',
     '새 문의는 ‘답변 대기’에 들어와요.',
   ],
-  openProfile: ['Open the profile', '프로필 열기'],
+  now: ['Now', '지금'],
+  openProfile: ['Open the designer’s profile', '디자이너 프로필 보기'],
   overdue: ['{{span}} overdue', '{{span}} 초과'],
   reason: ['Reason', '사유'],
+  reasonFor: ['Reason, which {{name}} will read', '{{name}}님에게 보낼 사유'],
   reject: ['Reject', '반려'],
   reply: ['Reply', '답변하기'],
+  replySent: ['Reply sent', '답변을 보냈어요'],
+  reportedThing: ['Reported {{thing}}', '신고된 {{thing}}'],
   reports: [
     {one: '{{count}} report', other: '{{count}} reports'},
     '신고 {{count}}건',
   ],
   sentAgo: ['Sent {{ago}}', '{{ago}} 제출'],
   suspended: ['Suspended', '정지됨'],
-  verifiedName: ['Verified name', '인증된 이름'],
+  toCheck: ['To check', '심사 대기'],
+  toDecide: ['To decide', '처리 대기'],
+  verifiedName: ['Verified name', '실명 인증'],
+  yourReply: ['Your reply', '답변'],
   actions: {
     dismiss: ['Dismissed', '기각'],
     remove: ['Removed', '삭제'],
@@ -80,7 +97,45 @@ export default {
     remove: ['Remove', '삭제'],
     suspend: ['Suspend', '계정 정지'],
   },
+  questions: {
+    approve: ['Approve {{name}}?', '{{name}}님을 승인할까요?'],
+    reject: ['Reject {{name}}?', '{{name}}님의 신청을 반려할까요?'],
+    dismiss: ['Dismiss the reports?', '신고를 기각할까요?'],
+    remove: ['Remove it?', '삭제할까요?'],
+    suspend: ['Suspend {{name}}?', '{{name}}님의 계정을 정지할까요?'],
+    lift: ['Let {{name}} back in?', '{{name}}님의 정지를 해제할까요?'],
+  },
+  usualReasons: {
+    abuse: ['Insults or harassment', '욕설 또는 괴롭힘'],
+    spam: ['Advertising or spam', '광고 또는 도배'],
+    fraud: ['False or misleading', '사기 또는 허위 정보'],
+    explicit: ['Sexual or violent content', '선정적이거나 폭력적인 내용'],
+    withinRules: ['Keeps to the guidelines', '가이드라인 위반 아님'],
+    noEvidence: ['Nothing bears the report out', '신고 근거 부족'],
+    unreadable: [
+      'We can’t read the licence photo',
+      '면허증 사진을 알아볼 수 없어요',
+    ],
+    otherName: ['The name on the licence differs', '면허증의 이름이 달라요'],
+    noSalon: ['We can’t find the salon', '살롱을 확인할 수 없어요'],
+    appeal: ['Appeal accepted', '이의 신청 수용'],
+    mistake: ['Suspended by mistake', '잘못된 정지'],
+  },
+  profileEffects: {
+    remove: [
+      'The photo and bio are cleared, and the designer has to be approved again. They are told your reason.',
+      '사진과 소개가 지워지고 디자이너 인증을 다시 받아야 해요. 사유는 디자이너에게 전달돼요.',
+    ],
+    suspend: [
+      'The designer leaves search, and is signed out and shown your reason.',
+      '검색에서 빠지고 로그아웃돼요. 사유는 디자이너에게 전달돼요.',
+    ],
+  },
   effects: {
+    approve: [
+      'Customers can then find, ask and book this designer.',
+      '승인하면 고객이 이 디자이너를 찾고, 상담하고, 예약할 수 있어요.',
+    ],
     dismiss: [
       'The reports are closed, and it shows again if it was hidden.',
       '신고를 종료하고, 숨겨져 있었다면 다시 보이게 해요.',

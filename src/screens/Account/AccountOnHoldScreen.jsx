@@ -2,17 +2,25 @@ import {TIME_TO_UNDO_DELETION} from '@gyeol/domain/accounts';
 import {after} from '@gyeol/domain/korean-time';
 import {MenuRow} from '../../components/controls/MenuRow.jsx';
 import {Body} from '../../components/layout/Body.jsx';
+import {Card} from '../../components/layout/Card.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {Text} from '../../components/Text.jsx';
 import {useAccount} from '../../hooks/useAccount.js';
-import {useSignOut} from '../../hooks/useSignOut.js';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus.js';
+import {useWatching} from '../../hooks/useWatching.js';
 import {useWords} from '../../hooks/useWords.js';
-import {useUndoDeletionMutation} from '../../queries/account.js';
+import {
+  useAccountQuery,
+  useUndoDeletionMutation,
+} from '../../queries/account.js';
+import {MenuGroup, SignOutRow} from './MenuGroup.jsx';
 
 export function AccountOnHoldScreen({navigation}) {
   const {t, format} = useWords();
   const {deletionRequestedAt, suspensionReason} = useAccount();
-  const signOut = useSignOut();
+  // No socket is open to say that a suspension was lifted.
+  useRefetchOnFocus(useAccountQuery(undefined, useWatching()));
   const [undoDeletion] = useUndoDeletionMutation();
   return (
     <Screen header={false}>
@@ -35,27 +43,28 @@ export function AccountOnHoldScreen({navigation}) {
           <EmptyState
             icon="ban-outline"
             title={t('account.suspended')}
-            text={suspensionReason}
-          />
+            text={t('account.suspendedText')}>
+            <Card filled gap={2}>
+              <Text kind="overline">{t('moderation.reason')}</Text>
+              <Text kind="lead">{suspensionReason}</Text>
+            </Card>
+          </EmptyState>
         )}
-        <MenuRow
-          icon="mail-outline"
-          label={t('account.menu.Contact')}
-          onPress={() => navigation.navigate('Contact')}
-        />
-        {!deletionRequestedAt && (
+        <MenuGroup>
           <MenuRow
-            icon="trash-outline"
-            label={t('account.delete')}
-            onPress={() => navigation.navigate('DeleteAccount')}
+            icon="mail-outline"
+            label={t('account.menu.Contact')}
+            onPress={() => navigation.navigate('Contact')}
           />
-        )}
-        <MenuRow
-          icon="log-out-outline"
-          label={t('account.signOut')}
-          endIcon={null}
-          onPress={signOut}
-        />
+          {!deletionRequestedAt && (
+            <MenuRow
+              icon="trash-outline"
+              label={t('account.delete')}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          )}
+          <SignOutRow />
+        </MenuGroup>
       </Body>
     </Screen>
   );

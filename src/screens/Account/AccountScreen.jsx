@@ -1,8 +1,6 @@
 import {regionName} from '@gyeol/domain/regions';
-import {View} from 'react-native';
 import {MenuRow} from '../../components/controls/MenuRow.jsx';
 import {Body} from '../../components/layout/Body.jsx';
-import {Divider} from '../../components/layout/Divider.jsx';
 import {Row} from '../../components/layout/Row.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
 import {Stack} from '../../components/layout/Stack.jsx';
@@ -11,63 +9,70 @@ import {NoticeBell} from '../../components/NoticeBell.jsx';
 import {Photo} from '../../components/photos/Photo.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useAccount} from '../../hooks/useAccount.js';
-import {useSignOut} from '../../hooks/useSignOut.js';
 import {useWords} from '../../hooks/useWords.js';
 import {LEGAL_PAGES} from '../../i18n/legal/index.js';
 import {dotted} from '../../i18n/phrases.js';
+import {MenuGroup, SignOutRow} from './MenuGroup.jsx';
+
+const SETTINGS = ['Settings', 'settings-outline'];
+const CONTACT = ['Contact', 'mail-outline'];
 
 // Each row is [screen, icon], under the title of account.menu.<screen>.
-const ROLE_ROWS = {
-  customer: [['HairProfile', 'sparkles-outline']],
+const ROWS = {
+  customer: [['HairProfile', 'sparkles-outline'], SETTINGS, CONTACT],
   designer: [
     ['EditProfile', 'storefront-outline'],
     ['Hours', 'time-outline'],
+    SETTINGS,
+    CONTACT,
   ],
   admin: [
     ['Suspensions', 'ban-outline'],
     ['ModerationLog', 'reader-outline'],
     ['Campaigns', 'megaphone-outline'],
+    SETTINGS,
   ],
 };
 
-const COMMON_ROWS = [
-  ['Settings', 'settings-outline'],
-  ['Contact', 'mail-outline'],
-];
+function MemberCard() {
+  const {t, language} = useWords();
+  const {role, displayName, email, regionCode, photoUrl} = useAccount();
+  return (
+    <Wash tone="brand">
+      <Row gap={14}>
+        <Photo url={photoUrl} icon="person-outline" width={60} size="thumb" />
+        <Stack grow gap={2}>
+          <Text kind="title" colour="white">
+            {displayName}
+          </Text>
+          <Text kind="label" colour="white">
+            {dotted([
+              t(`account.roles.${role}`),
+              regionName(regionCode, language),
+            ])}
+          </Text>
+          <Text kind="small" colour="brandTint" lines={1}>
+            {email}
+          </Text>
+        </Stack>
+      </Row>
+    </Wash>
+  );
+}
 
 export function AccountScreen({navigation}) {
   const {t, language} = useWords();
-  const {role, displayName, email, regionCode, photoUrl} = useAccount();
-  const signOut = useSignOut();
+  const {role} = useAccount();
   const isTab = role !== 'customer';
   return (
     <Screen
       isTab={isTab}
       title={t('tabs.Account')}
       actions={isTab && <NoticeBell />}>
-      <Body gap={8}>
-        <Wash>
-          <Row gap={12}>
-            <Photo
-              url={photoUrl}
-              icon="person-outline"
-              width={54}
-              size="thumb"
-            />
-            <Stack grow gap={0}>
-              <Text kind="heading">{displayName}</Text>
-              <Text lines={1}>{email}</Text>
-              <Text kind="small" colour="body">
-                {dotted([
-                  t(`account.roles.${role}`),
-                  regionName(regionCode, language),
-                ])}
-              </Text>
-            </Stack>
-          </Row>
-        </Wash>
-        <View>
-          {[...ROLE_ROWS[role], ...COMMON_ROWS].map(([screen, icon]) => (
+      <Body gap={16}>
+        <MemberCard />
+        <MenuGroup>
+          {ROWS[role]?.map(([screen, icon]) => (
             <MenuRow
               key={screen}
               icon={icon}
@@ -75,25 +80,20 @@ export function AccountScreen({navigation}) {
               onPress={() => navigation.navigate(screen)}
             />
           ))}
-        </View>
-        <Divider />
-        <View>
+        </MenuGroup>
+        <MenuGroup>
           {Object.entries(LEGAL_PAGES).map(([page, texts]) => (
             <MenuRow
               key={page}
-              icon="document-text-outline"
+              icon={texts.icon}
               label={texts[language].title}
               onPress={() => navigation.navigate('Legal', {page})}
             />
           ))}
-        </View>
-        <Divider />
-        <MenuRow
-          icon="log-out-outline"
-          label={t('account.signOut')}
-          endIcon={null}
-          onPress={signOut}
-        />
+        </MenuGroup>
+        <MenuGroup>
+          <SignOutRow />
+        </MenuGroup>
       </Body>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import {Button} from '../../components/controls/Button.jsx';
+import {IconRow} from '../../components/IconTile.jsx';
 import {Card} from '../../components/layout/Card.jsx';
-import {MediaRow} from '../../components/layout/MediaRow.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {QueryList} from '../../components/states/QueryList.jsx';
@@ -16,16 +16,17 @@ function BlockedPerson({item: {id, displayName, role, createdAt}}) {
   const [unblock] = useUnblockMutation();
   return (
     <Card>
-      <MediaRow
+      <IconRow
         icon="person-outline"
-        photoWidth={36}
+        tone="quiet"
         title={displayName}
-        lines={[dotted([t(`account.roles.${role}`), format.date(createdAt)])]}
+        note={dotted([t(`account.roles.${role}`), format.date(createdAt)])}
         end={
           <Button
             small
             kind="tinted"
             label={t('account.unblock')}
+            fullLabel={t('trust.unblockNamed', {name: displayName})}
             onPress={() => unblock({id}).unwrap()}
           />
         }

@@ -7,6 +7,7 @@ import {Screen} from '../../components/layout/Screen.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {QueryList} from '../../components/states/QueryList.jsx';
 import {TicketCard} from '../../components/trust/TicketCard.jsx';
+import {useFeedback} from '../../hooks/useFeedback.js';
 import {useForm} from '../../hooks/useForm.js';
 import {useOverlays} from '../../hooks/useOverlays.js';
 import {useWords} from '../../hooks/useWords.js';
@@ -17,11 +18,16 @@ import {
 
 function TicketSheet({onClose}) {
   const {t} = useWords();
+  const feedback = useFeedback();
   const [openTicket] = useOpenTicketMutation();
   const form = useForm({
     initial: {subject: '', message: ''},
     rules: TICKET_FIELDS,
-    onSubmit: values => openTicket(values).unwrap().then(onClose),
+    async onSubmit(values) {
+      await openTicket(values).unwrap();
+      onClose();
+      feedback.succeeded(t('account.ticketSent'));
+    },
   });
   return (
     <FormSheet

@@ -1,11 +1,12 @@
-import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {Banner} from '../../components/Banner.jsx';
 import {Button} from '../../components/controls/Button.jsx';
+import {IconTile} from '../../components/IconTile.jsx';
 import {Body} from '../../components/layout/Body.jsx';
 import {Footer} from '../../components/layout/Footer.jsx';
+import {Row} from '../../components/layout/Row.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
-import {TimelineItem} from '../../components/layout/TimelineItem.jsx';
+import {Stack} from '../../components/layout/Stack.jsx';
 import {ConfirmSheet} from '../../components/overlays/ConfirmSheet.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useAccount} from '../../hooks/useAccount.js';
@@ -45,25 +46,27 @@ export function DeleteAccountScreen() {
       ? t('account.deletion.designerStays')
       : t('account.deletion.customerStays');
   const stages = [
-    [t('account.deletion.nowTitle'), t('account.deletion.now')],
-    [t('account.deletion.undoTitle'), t('account.deletion.undo')],
-    [t('account.deletion.thenTitle'), t('account.deletion.then')],
-    [t('account.deletion.staysTitle'), stays],
+    [
+      'eye-off-outline',
+      t('account.deletion.nowTitle'),
+      t('account.deletion.now'),
+    ],
+    [
+      'arrow-undo-outline',
+      t('account.deletion.undoTitle'),
+      t('account.deletion.undo'),
+    ],
+    [
+      'trash-outline',
+      t('account.deletion.thenTitle'),
+      t('account.deletion.then'),
+    ],
+    ['archive-outline', t('account.deletion.staysTitle'), stays],
   ];
 
   return (
     <Screen title={t('account.delete')}>
       <Body>
-        <View>
-          {stages.map(([when, text], index) => (
-            <TimelineItem
-              key={when}
-              when={when}
-              isLast={index === stages.length - 1}>
-              <Text kind="lead">{text}</Text>
-            </TimelineItem>
-          ))}
-        </View>
         {count > 0 && (
           <Banner
             tone="caution"
@@ -71,6 +74,17 @@ export function DeleteAccountScreen() {
             text={t('account.willCancel', {count})}
           />
         )}
+        {stages.map(([icon, when, text]) => (
+          <Row key={icon} gap={12} align="flex-start">
+            <IconTile icon={icon} />
+            <Stack grow gap={2}>
+              <Text kind="name" role="heading">
+                {when}
+              </Text>
+              <Text>{text}</Text>
+            </Stack>
+          </Row>
+        ))}
       </Body>
       <Footer>
         <Button

@@ -2,7 +2,7 @@ import {NOTICES, wordNotice} from '@gyeol/domain/notices/index';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
-import {Icon} from '../../components/Icon.jsx';
+import {IconTile} from '../../components/IconTile.jsx';
 import {Card} from '../../components/layout/Card.jsx';
 import {Row} from '../../components/layout/Row.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
@@ -61,7 +61,7 @@ function Notice({item: notice}) {
       onPress={() => openSubject(navigation, notice.subjectId)}
       style={!notice.readAt && styles.unread}>
       <Row gap={12} align="flex-start">
-        <Icon name={icon} colour="brand" />
+        <IconTile icon={icon} tone={notice.readAt ? 'quiet' : 'solid'} />
         <Stack grow gap={2}>
           <Text kind="strong">{title}</Text>
           <Text>{body}</Text>

@@ -1,32 +1,30 @@
 import {LANGUAGES} from '@gyeol/domain/accounts';
 import {MUTABLE_TOPICS} from '@gyeol/domain/notices/index';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {toggled} from '../../components/controls/Choices.jsx';
 import {MenuRow} from '../../components/controls/MenuRow.jsx';
 import {Toggle} from '../../components/controls/Toggle.jsx';
 import {Body} from '../../components/layout/Body.jsx';
-import {Divider} from '../../components/layout/Divider.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
-import {Section} from '../../components/layout/Section.jsx';
+import {Stack} from '../../components/layout/Stack.jsx';
 import {MenuSheet} from '../../components/overlays/MenuSheet.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useAccount} from '../../hooks/useAccount.js';
 import {useDevice} from '../../hooks/useDevice.js';
 import {useOverlays} from '../../hooks/useOverlays.js';
-import {useSignOut} from '../../hooks/useSignOut.js';
 import {useWords} from '../../hooks/useWords.js';
 import {LANGUAGE_NAMES} from '../../i18n/resources.js';
-import {useEditAccountMutation} from '../../queries/account.js';
+import {useChangeSettingsMutation} from '../../queries/account.js';
+import {MenuGroup, SignOutRow} from './MenuGroup.jsx';
 
 export function SettingsScreen({navigation}) {
   const {t, language} = useWords();
   const open = useOverlays();
   const {appVersion} = useDevice();
-  const account = useAccount();
-  const signOut = useSignOut();
-  const [editAccount] = useEditAccountMutation();
-  const save = changes => editAccount(changes).unwrap();
-  const {mutedTopics} = account;
+  const {role, mutedTopics = [], wantsEmail, adTrackingOptOut} = useAccount();
+  const [changeSettings] = useChangeSettingsMutation();
+  const save = changes => changeSettings(changes).unwrap();
+  const isMember = role !== 'admin';
 
   const chooseLanguage = () =>
     open(MenuSheet, {
@@ -40,8 +38,8 @@ export function SettingsScreen({navigation}) {
 
   return (
     <Screen title={t('account.menu.Settings')}>
-      <Body gap={12}>
-        <View>
+      <Body>
+        <MenuGroup title={t('tabs.Account')}>
           <MenuRow
             icon="person-outline"
             label={t('account.details')}
@@ -53,59 +51,55 @@ export function SettingsScreen({navigation}) {
             value={LANGUAGE_NAMES[language]}
             onPress={chooseLanguage}
           />
-          <MenuRow
-            icon="ban-outline"
-            label={t('account.blocked')}
-            onPress={() => navigation.navigate('BlockedPeople')}
-          />
-        </View>
-        <Divider />
-        <Section
-          large
+          {isMember && (
+            <MenuRow
+              icon="ban-outline"
+              label={t('account.blocked')}
+              onPress={() => navigation.navigate('BlockedPeople')}
+            />
+          )}
+        </MenuGroup>
+        <MenuGroup
+          gap={4}
           title={t('account.notifications')}
-          note={t('account.notificationsNote')}>
-          <View>
-            {account.role !== 'admin' &&
-              MUTABLE_TOPICS.map(topic => (
-                <Toggle
-                  key={topic}
-                  label={t(`account.topics.${topic}`)}
-                  isOn={!mutedTopics.includes(topic)}
-                  onChange={() =>
-                    save({mutedTopics: toggled(mutedTopics, topic)})
-                  }
-                />
-              ))}
+          note={isMember && t('account.notificationsNote')}>
+          {isMember &&
+            MUTABLE_TOPICS.map(topic => (
+              <Toggle
+                key={topic}
+                label={t(`account.topics.${topic}`)}
+                isOn={!mutedTopics.includes(topic)}
+                onChange={() =>
+                  save({mutedTopics: toggled(mutedTopics, topic)})
+                }
+              />
+            ))}
+          <Stack gap={0} style={styles.noted}>
             <Toggle
               label={t('account.byEmail')}
               note={t('account.byEmailNote')}
-              isOn={account.wantsEmail}
-              onChange={wantsEmail => save({wantsEmail})}
+              isOn={wantsEmail}
+              onChange={isOn => save({wantsEmail: isOn})}
             />
-          </View>
-        </Section>
-        <Divider />
-        <Section large title={t('account.privacy')}>
+          </Stack>
+        </MenuGroup>
+        <MenuGroup gap={12} title={t('account.privacy')}>
           <Toggle
             label={t('account.adOptOut')}
             note={t('account.adOptOutNote')}
-            isOn={account.adTrackingOptOut}
-            onChange={adTrackingOptOut => save({adTrackingOptOut})}
+            isOn={adTrackingOptOut}
+            onChange={isOn => save({adTrackingOptOut: isOn})}
           />
+        </MenuGroup>
+        <MenuGroup>
+          <SignOutRow />
           <MenuRow
             icon="trash-outline"
             colour="caution"
             label={t('account.delete')}
             onPress={() => navigation.navigate('DeleteAccount')}
           />
-        </Section>
-        <Divider />
-        <MenuRow
-          icon="log-out-outline"
-          label={t('account.signOut')}
-          endIcon={null}
-          onPress={signOut}
-        />
+        </MenuGroup>
         <Text kind="small" centred>
           {t('account.version', {version: appVersion})}
         </Text>
@@ -113,3 +107,5 @@ export function SettingsScreen({navigation}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({noted: {paddingVertical: 6}});

@@ -2,36 +2,47 @@ import {TYPE_NAMES} from '@gyeol/domain/style-terms';
 import {titleOf} from '@gyeol/domain/styles';
 import {useNavigation} from '@react-navigation/native';
 import {IconButton} from '../../components/controls/IconButton.jsx';
-import {Chevron} from '../../components/Icon.jsx';
-import {Card} from '../../components/layout/Card.jsx';
-import {MediaRow} from '../../components/layout/MediaRow.jsx';
+import {Tap} from '../../components/controls/Tap.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
+import {Stack} from '../../components/layout/Stack.jsx';
+import {PhotoLabel, PhotoMark} from '../../components/photos/OnPhoto.jsx';
+import {Photo} from '../../components/photos/Photo.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {QueryList} from '../../components/states/QueryList.jsx';
-import {Tag} from '../../components/Tag.jsx';
+import {Text} from '../../components/Text.jsx';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 import {useCatalogueInfiniteQuery} from '../../queries/moderation.js';
 
-function CatalogueRow({item: style}) {
+function CatalogueTile({item: style}) {
   const {t, language} = useWords();
   const navigation = useNavigation();
   return (
-    <Card onPress={() => navigation.navigate('EditStyle', {id: style.id})}>
-      <MediaRow
-        photoUrl={style.imageUrl}
-        title={titleOf(style, language)}
-        lines={[
-          dotted([
-            TYPE_NAMES[style.category][language],
-            t(`styles.genderFits.${style.genderFit}`),
-            style.videoUrl && t('catalogue.video'),
-          ]),
-        ]}
-        end={<Chevron />}>
-        {style.retiredAt && <Tag tone="quiet" label={t('catalogue.retired')} />}
-      </MediaRow>
-    </Card>
+    <Tap onPress={() => navigation.navigate('EditStyle', {id: style.id})}>
+      <Stack gap={6}>
+        <Photo url={style.imageUrl}>
+          {style.retiredAt ? (
+            <PhotoLabel icon="eye-off" label={t('catalogue.retired')} />
+          ) : (
+            style.videoUrl && <PhotoMark icon="play" />
+          )}
+        </Photo>
+        <Stack gap={0}>
+          <Text
+            kind="strong"
+            colour={style.retiredAt ? 'quiet' : 'ink'}
+            lines={2}>
+            {titleOf(style, language)}
+          </Text>
+          <Text kind="small" lines={2}>
+            {dotted([
+              TYPE_NAMES[style.category][language],
+              t(`styles.genderFits.${style.genderFit}`),
+            ])}
+          </Text>
+        </Stack>
+      </Stack>
+    </Tap>
   );
 }
 
@@ -48,8 +59,10 @@ export function CatalogueScreen({navigation}) {
       actions={<IconButton icon="add" size={28} {...adding} />}>
       <QueryList
         query={useCatalogueInfiniteQuery()}
-        Item={CatalogueRow}
-        gap={8}
+        Item={CatalogueTile}
+        columns={3}
+        gap={10}
+        skeleton="grid"
         empty={
           <EmptyState
             icon="color-palette-outline"

@@ -114,12 +114,21 @@ function StyleForm({style}) {
         name="photoIds"
         max={MOST_STYLE_PHOTOS}
         label={t('photos.photos')}
+        hint={t('catalogue.photosHint')}
       />
       <Field
         form={form}
         name="file"
         label={t('catalogue.video')}
-        hint={t('catalogue.videoHint')}>
+        hint={t('catalogue.videoHint')}
+        end={
+          form.values.video && (
+            <Link
+              label={t('common.clear')}
+              onPress={() => form.set('video', null)}
+            />
+          )
+        }>
         <PickerBox
           label={t('catalogue.video')}
           value={videoState}

@@ -1,4 +1,6 @@
 import {TARGET_NAMES} from '@gyeol/domain/reports';
+import {IconRow} from '../../components/IconTile.jsx';
+import {Card} from '../../components/layout/Card.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
 import {TimelineItem} from '../../components/layout/TimelineItem.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
@@ -8,20 +10,33 @@ import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 import {useModerationLogInfiniteQuery} from '../../queries/moderation.js';
 
+// Each is [icon, tone]. Every other action is on a style.
+const LOOKS = {
+  dismiss: ['checkmark-done-outline', 'quiet'],
+  remove: ['trash-outline', 'caution'],
+  suspend: ['ban-outline', 'caution'],
+  lift: ['lock-open-outline', 'brand'],
+  designer_approved: ['ribbon-outline', 'brand'],
+  designer_rejected: ['ribbon-outline', 'caution'],
+  ticket_replied: ['mail-open-outline', 'brand'],
+};
+
 function LogEntry({
   item: {action, moderatorName, userName, targetType, reason, createdAt},
 }) {
   const {t, format, language} = useWords();
+  const [icon, tone] = LOOKS[action] ?? ['color-palette-outline', 'quiet'];
   return (
     <TimelineItem when={dotted([format.dayTime(createdAt), moderatorName])}>
-      <Text kind="strong">
-        {dotted([
-          t(`moderation.actions.${action}`),
-          TARGET_NAMES[targetType]?.[language],
-          userName,
-        ])}
-      </Text>
-      {reason ? <Text>{reason}</Text> : null}
+      <Card>
+        <IconRow
+          icon={icon}
+          tone={tone}
+          title={t(`moderation.actions.${action}`)}
+          note={dotted([TARGET_NAMES[targetType]?.[language], userName])}
+        />
+        {reason ? <Text>{reason}</Text> : null}
+      </Card>
     </TimelineItem>
   );
 }

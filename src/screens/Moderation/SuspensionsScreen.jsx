@@ -1,9 +1,7 @@
-import {REASON} from '@gyeol/domain/booking';
 import {Button} from '../../components/controls/Button.jsx';
+import {IconRow} from '../../components/IconTile.jsx';
 import {Card} from '../../components/layout/Card.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
-import {Section} from '../../components/layout/Section.jsx';
-import {PromptSheet} from '../../components/overlays/PromptSheet.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {QueryList} from '../../components/states/QueryList.jsx';
 import {Text} from '../../components/Text.jsx';
@@ -14,6 +12,7 @@ import {
   useLiftSuspensionMutation,
   useSuspensionsInfiniteQuery,
 } from '../../queries/moderation.js';
+import {ReasonSheet} from './ReasonSheet.jsx';
 
 function Suspension({
   item: {id, displayName, role, suspendedAt, suspensionReason},
@@ -23,23 +22,21 @@ function Suspension({
   const [liftSuspension] = useLiftSuspensionMutation();
   const action = t('moderation.lift');
   const lift = () =>
-    open(PromptSheet, {
-      title: displayName,
-      label: t('moderation.reason'),
-      rule: REASON,
+    open(ReasonSheet, {
+      title: t('moderation.questions.lift', {name: displayName}),
+      usual: ['appeal', 'mistake'],
       action,
       onSubmit: reason => liftSuspension({id, reason}).unwrap(),
     });
   return (
-    <Card role="article" aria-label={displayName}>
-      <Section
+    <Card gap={10} role="article" aria-label={displayName}>
+      <IconRow
+        icon="ban-outline"
+        tone="caution"
         title={displayName}
-        note={dotted([
-          t(`account.roles.${role}`),
-          format.dayTime(suspendedAt),
-        ])}>
-        <Text>{suspensionReason}</Text>
-      </Section>
+        note={dotted([t(`account.roles.${role}`), format.dayTime(suspendedAt)])}
+      />
+      <Text colour="ink">{suspensionReason}</Text>
       <Button small kind="tinted" label={action} onPress={lift} />
     </Card>
   );

@@ -6,8 +6,10 @@ import {PromptSheet} from '../../components/overlays/PromptSheet.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {QueryList} from '../../components/states/QueryList.jsx';
 import {TicketCard} from '../../components/trust/TicketCard.jsx';
+import {useFeedback} from '../../hooks/useFeedback.js';
 import {useOverlays} from '../../hooks/useOverlays.js';
 import {useTabs} from '../../hooks/useTabs.js';
+import {useWatching} from '../../hooks/useWatching.js';
 import {useWords} from '../../hooks/useWords.js';
 import {
   useReplyToTicketMutation,
@@ -17,15 +19,19 @@ import {
 function OpenTicket({item: ticket}) {
   const {t} = useWords();
   const open = useOverlays();
+  const feedback = useFeedback();
   const [replyToTicket] = useReplyToTicketMutation();
   const write = () =>
     open(PromptSheet, {
       title: ticket.subject,
       body: ticket.message,
-      label: t('reviews.yourReply'),
+      label: t('moderation.yourReply'),
       rule: TICKET_REPLY,
       action: t('common.send'),
-      onSubmit: reply => replyToTicket({id: ticket.id, reply}).unwrap(),
+      onSubmit: reply =>
+        replyToTicket({id: ticket.id, reply})
+          .unwrap()
+          .then(() => feedback.succeeded(t('moderation.replySent'))),
     });
   return (
     <TicketCard item={ticket}>
@@ -48,7 +54,7 @@ export function TicketsScreen() {
       <TabStrip {...tabs} labelOf={tab => t(`trust.ticketStates.${tab}`)} />
       <QueryList
         key={status}
-        query={useTicketsInfiniteQuery({status})}
+        query={useTicketsInfiniteQuery({status}, useWatching())}
         Item={status === 'open' ? OpenTicket : TicketCard}
         skeleton="paragraphs"
         empty={

@@ -34,6 +34,14 @@ function VerificationForm({profile}) {
   });
   return (
     <FormPage form={form} action={t('console.submit')}>
+      {profile.verificationStatus === 'rejected' && (
+        <Banner
+          tone="caution"
+          icon="alert-circle-outline"
+          title={t('trust.toMend')}
+          text={profile.rejectionReason}
+        />
+      )}
       <Banner
         icon="shield-checkmark"
         text={t('signIn.verifiedAs', {name: legalName})}

@@ -21,3 +21,8 @@ export function TimeLeftTag({dueAt}) {
     />
   );
 }
+
+export function HiddenTag() {
+  const {t} = useWords();
+  return <Tag tone="solid" icon="eye-off" label={t('moderation.hidden')} />;
+}
