@@ -5,6 +5,8 @@ import {signedOut} from '../store/session.js';
 import {useOverlays} from './useOverlays.js';
 import {useWords} from './useWords.js';
 
+const SERVER_PATIENCE = 3000;
+
 export function useSignOut() {
   const {t} = useWords();
   const open = useOverlays();
@@ -14,12 +16,20 @@ export function useSignOut() {
     state => state.lookbookQueue.changes.length > 0,
   );
 
+  // The device is wiped even if the server cannot be told.
+  async function signOut() {
+    const request = endSession();
+    const timer = setTimeout(request.abort, SERVER_PATIENCE);
+    await request;
+    clearTimeout(timer);
+    dispatch(signedOut());
+  }
+
   return () =>
     open(ConfirmSheet, {
       title: t('account.signOutTitle'),
       body: hasUnsent ? t('account.signOutUnsent') : t('account.signOutBody'),
       action: t('account.signOut'),
-      // The device is wiped even if the server cannot be told.
-      onConfirm: () => endSession().then(() => dispatch(signedOut())),
+      onConfirm: signOut,
     });
 }

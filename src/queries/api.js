@@ -1,9 +1,10 @@
 import {createApi, fetchBaseQuery} from '@reduxjs/toolkit/query/react';
-import {connectionChanged} from '../store/connection.js';
-import {selectToken, signedOut} from '../store/session.js';
-import {OFFLINE, problemFrom} from './problems.js';
+import {connectionChanged, requestLost} from '../store/connection.js';
+import {selectToken, sessionLost} from '../store/session.js';
+import {OFFLINE, isAccountHold, problemFrom} from './problems.js';
 
 const CLOCK_TOLERANCE = 10_000;
+const PING_PATIENCE = 8000;
 
 const TAGS = [
   'Account',
@@ -28,9 +29,13 @@ const send = fetchBaseQuery({timeout: 20_000});
 
 function noteConnection({getState, dispatch}, problem, response) {
   const {connection} = getState();
-  const isServerReachable = problem !== OFFLINE;
-  if (isServerReachable !== connection.isServerReachable) {
-    dispatch(connectionChanged({isServerReachable}));
+  const wasAnswered = problem !== OFFLINE;
+  if (wasAnswered !== connection.isServerReachable) {
+    dispatch(
+      wasAnswered
+        ? connectionChanged({isServerReachable: true})
+        : requestLost(),
+    );
   }
   const clockOffset =
     Date.parse(response?.headers.get('X-Server-Time')) - Date.now();
@@ -64,7 +69,10 @@ async function baseQuery(
   const problem = error && problemFrom(error.data);
   noteConnection(store, problem, meta?.response);
   if (token && problem?.code === 'signed_out') {
-    store.dispatch(signedOut());
+    store.dispatch(sessionLost());
+  }
+  if (problem && isAccountHold(problem)) {
+    store.dispatch(api.util.invalidateTags(['Account']));
   }
   return problem ? {error: problem} : {data};
 }
@@ -76,7 +84,9 @@ export const api = createApi({
   refetchOnMountOrArgChange: true,
   keepUnusedDataFor: 15 * 60,
   endpoints: build => ({
-    ping: build.mutation({query: () => ({url: '/health'})}),
+    ping: build.mutation({
+      query: () => ({url: '/health', timeout: PING_PATIENCE}),
+    }),
   }),
 });
 

@@ -1,17 +1,32 @@
 import {api} from './api.js';
 import {wholeList, write} from './endpoints.js';
 
-// Changes the list before the server answers, and changes it back on failure.
-const showsAtOnce = change => ({
-  onQueryStarted(target, {dispatch, queryFulfilled}) {
-    const patch = dispatch(
-      api.util.updateQueryData('scraps', undefined, scraps =>
-        change(scraps, target),
-      ),
+let latestScrapRequest = Promise.resolve();
+
+// Each waits for the one before, so that two quick taps cannot swap places.
+async function setScrap(
+  {targetType, targetId, isSaved},
+  {dispatch},
+  options,
+  baseQuery,
+) {
+  latestScrapRequest = latestScrapRequest.then(() =>
+    baseQuery({
+      method: isSaved ? 'PUT' : 'DELETE',
+      url: `/scraps/${targetType}/${targetId}`,
+    }),
+  );
+  const result = await latestScrapRequest;
+  if (!result.error) {
+    dispatch(
+      api.util.updateQueryData('scraps', undefined, scraps => [
+        ...(isSaved ? [result.data] : []),
+        ...scraps.filter(scrap => scrap.targetId !== targetId),
+      ]),
     );
-    queryFulfilled.catch(patch.undo);
-  },
-});
+  }
+  return result;
+}
 
 export const savedApi = api.injectEndpoints({
   endpoints: build => ({
@@ -19,19 +34,7 @@ export const savedApi = api.injectEndpoints({
     saveLook: build.mutation(write('PUT /lookbook/:id')),
     deleteLook: build.mutation(write('DELETE /lookbook/:id')),
     scraps: build.query(wholeList('/scraps', 'Scrap')),
-    addScrap: build.mutation({
-      ...write('PUT /scraps/:targetType/:targetId', 'Scrap'),
-      ...showsAtOnce((scraps, target) => [
-        {...target, id: target.targetId, isPending: true},
-        ...scraps,
-      ]),
-    }),
-    removeScrap: build.mutation({
-      ...write('DELETE /scraps/:targetType/:targetId', 'Scrap'),
-      ...showsAtOnce((scraps, {targetId}) =>
-        scraps.filter(scrap => scrap.targetId !== targetId),
-      ),
-    }),
+    setScrap: build.mutation({queryFn: setScrap, invalidatesTags: ['Scrap']}),
   }),
 });
 

@@ -18,6 +18,7 @@ export const connection = createSlice({
 
 export const {connectionChanged, noticeArrived} = connection.actions;
 
+export const requestLost = createAction('connection/requestLost');
 export const threadOpened = createAction('connection/threadOpened');
 
 export const selectIsOffline = state =>

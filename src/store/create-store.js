@@ -8,7 +8,9 @@ import {offlineCopies} from './offline-copies.js';
 import {preferences} from './preferences.js';
 import {recentSearches} from './recent-searches.js';
 import {watchConnection} from './sagas/connection.js';
-import {runSessions} from './sagas/sessions.js';
+import {keepPictures} from './sagas/pictures.js';
+import {keepSession} from './sagas/sessions.js';
+import {runSessions} from './sagas/signed-in.js';
 import {session, signedIn, signedOut} from './session.js';
 
 const slices = combineSlices(
@@ -26,18 +28,26 @@ const isChangeOfPerson = (state, action) =>
   (signedIn.match(action) &&
     action.payload.user.id !== state.offlineCopies.ownerId);
 
-// Whoever comes next starts with only what belongs to the device.
+// Whoever comes next starts with only what belongs to the device. After a lost
+// sign-in, unsent changes wait to see whether that is the same person.
+const leftOver = (state, {keepsUnsent} = {}) => ({
+  preferences: state.preferences,
+  connection: {...state.connection, latestNotice: null},
+  api: api.reducer(state.api, api.util.resetApiState()),
+  ...(keepsUnsent && {
+    offlineCopies: {ownerId: state.offlineCopies.ownerId},
+    lookbookQueue: state.lookbookQueue,
+  }),
+});
+
 const reducer = (state, action) =>
   slices(
-    isChangeOfPerson(state, action)
-      ? {
-          preferences: state.preferences,
-          connection: {...state.connection, latestNotice: null},
-          api: api.reducer(state.api, api.util.resetApiState()),
-        }
-      : state,
+    isChangeOfPerson(state, action) ? leftOver(state, action.payload) : state,
     action,
   );
+
+// The last one restores the sign-in, which the others are by then waiting for.
+const SAGAS = [watchConnection, keepPictures, runSessions, keepSession];
 
 export function createStore(device) {
   const sagas = createSagaMiddleware();
@@ -65,9 +75,8 @@ export function createStore(device) {
         immutableCheck: false,
       }).concat(api.middleware, sagas),
   });
-  persistStore(store, null, () => {
-    sagas.run(watchConnection, device);
-    sagas.run(runSessions, device);
-  });
+  persistStore(store, null, () =>
+    SAGAS.forEach(saga => sagas.run(saga, device)),
+  );
   return store;
 }

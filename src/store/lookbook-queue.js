@@ -1,7 +1,10 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+// A save without a picture only changes the note of an item that is there.
+const addsItem = ({item}) => Boolean(item.imageUrl);
+
 // A change is {type: 'save' | 'delete', item}. They reach the server in order.
-// Only the first can be on its way, so only those behind it may be dropped.
+// One that `wasSent` may have arrived, so it can no longer be taken back.
 export const lookbookQueue = createSlice({
   name: 'lookbookQueue',
   initialState: {changes: [], refused: []},
@@ -10,21 +13,28 @@ export const lookbookQueue = createSlice({
       state.changes.push({type: 'save', item});
     },
     lookDeleted(state, {payload: id}) {
-      state.changes = state.changes.filter(
-        ({item}, index) => index === 0 || item.id !== id,
-      );
-      state.changes.push({type: 'delete', item: {id}});
+      const isMoot = ({item, wasSent}) => item.id === id && !wasSent;
+      const neverLeft = state.changes.filter(isMoot).some(addsItem);
+      state.changes = state.changes.filter(change => !isMoot(change));
+      if (!neverLeft) {
+        state.changes.push({type: 'delete', item: {id}});
+      }
     },
-    firstChangeSettled(state, {payload: {problem, savedId}}) {
+    firstChangeSent(state) {
+      state.changes[0].wasSent = true;
+    },
+    firstChangeSettled(state, {payload: {id, saved, problem}}) {
       const {item} = state.changes.shift();
-      if (problem) {
+      const later = state.changes.filter(change => change.item.id === id);
+      if (problem && !later.some(({type}) => type === 'delete')) {
         state.refused.push({item, problem});
       }
-      // The same look was already saved from another device, under another id.
-      for (const later of state.changes.filter(
-        change => savedId && change.item.id === item.id,
-      )) {
-        later.item.id = savedId;
+      if (problem && addsItem({item})) {
+        state.changes = state.changes.filter(change => change.item.id !== id);
+      }
+      // The same look may have been saved on another device, under another id.
+      for (const change of later) {
+        change.item.id = saved?.id ?? id;
       }
     },
     refusalsDismissed(state) {
@@ -33,20 +43,26 @@ export const lookbookQueue = createSlice({
   },
 });
 
-export const {lookSaved, lookDeleted, firstChangeSettled, refusalsDismissed} =
-  lookbookQueue.actions;
+export const {
+  lookSaved,
+  lookDeleted,
+  firstChangeSent,
+  firstChangeSettled,
+  refusalsDismissed,
+} = lookbookQueue.actions;
 
-function applyChange(items, {type, item}) {
-  if (type === 'delete') {
-    return items.filter(({id}) => id !== item.id);
-  }
-  const pending = {...item, isPending: true};
-  return items.some(({id}) => id === item.id)
-    ? items.map(saved =>
-        saved.id === item.id ? {...saved, ...pending} : saved,
-      )
-    : [pending, ...items];
-}
+export const withoutItem = (items, id) => items.filter(item => item.id !== id);
 
-export const withChanges = (items, changes) =>
-  changes.reduce(applyChange, items);
+export const withItem = (items, item) =>
+  items.some(({id}) => id === item.id)
+    ? items.map(other => (other.id === item.id ? {...other, ...item} : other))
+    : [item, ...items];
+
+export const withChanges = (saved, changes) =>
+  changes.reduce(
+    (items, {type, item}) =>
+      type === 'delete'
+        ? withoutItem(items, item.id)
+        : withItem(items, {...item, isPending: true}),
+    saved,
+  );

@@ -1,4 +1,5 @@
 import {createSlice, isFulfilled} from '@reduxjs/toolkit';
+import {firstChangeSettled, withItem, withoutItem} from './lookbook-queue.js';
 import {signedIn} from './session.js';
 
 // The only server answers that are written to the device's storage.
@@ -21,6 +22,14 @@ export const offlineCopies = createSlice({
     builder
       .addCase(signedIn, (state, {payload}) => {
         state.ownerId = payload.user.id;
+      })
+      .addCase(firstChangeSettled, (state, {payload: {id, saved, problem}}) => {
+        if (!problem) {
+          const {lookbook = []} = state;
+          state.lookbook = saved
+            ? withItem(lookbook, saved)
+            : withoutItem(lookbook, id);
+        }
       })
       .addMatcher(isKeptAnswer, (state, {meta, payload}) => {
         state[meta.arg.endpointName] = payload;

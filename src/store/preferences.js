@@ -4,10 +4,14 @@ import {accountChanged, signedIn} from './session.js';
 // What the device remembers while nobody is signed in.
 export const preferences = createSlice({
   name: 'preferences',
-  initialState: {language: null, adTrackingOptOut: false},
+  initialState: {language: null, adTrackingOptOut: false, isWipeOwed: false},
   reducers: {
     languageChosen(state, {payload}) {
       state.language = payload;
+    },
+    // A sign-in that the keychain would not let go of must not be restored.
+    wipeOwed(state, {payload}) {
+      state.isWipeOwed = payload;
     },
   },
   extraReducers: builder =>
@@ -18,9 +22,9 @@ export const preferences = createSlice({
           ...state,
           ...(payload.user ?? payload),
         };
-        return {language, adTrackingOptOut};
+        return {...state, language, adTrackingOptOut};
       },
     ),
 });
 
-export const {languageChosen} = preferences.actions;
+export const {languageChosen, wipeOwed} = preferences.actions;

@@ -31,8 +31,14 @@ export const session = createSlice({
 export const {signedIn, signedOut, ticketReceived, accountChanged} =
   session.actions;
 
+// A sign-out that she did not ask for, and so was not warned about.
+export const sessionLost = () => signedOut({keepsUnsent: true});
+
 export const selectUser = state => state.session.user;
 export const selectToken = state => state.session.token;
 
 export const isOnHold = user =>
   Boolean(user.suspendedAt || user.deletionRequestedAt);
+
+export const selectIsInGoodStanding = ({session: {user}}) =>
+  user !== null && !isOnHold(user);

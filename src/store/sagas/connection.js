@@ -7,23 +7,34 @@ import {
   select,
   take,
   takeEvery,
+  takeLeading,
 } from 'redux-saga/effects';
 import {api, refreshEverything} from '../../queries/api.js';
-import {connectionChanged, selectIsOffline} from '../connection.js';
+import {OFFLINE} from '../../queries/problems.js';
+import {
+  connectionChanged,
+  requestLost,
+  selectIsOffline,
+} from '../connection.js';
 import {backoff} from './backoff.js';
+import {waitFor} from './wait-for.js';
 
-export function* waitUntilOffline(isOffline) {
-  while ((yield select(selectIsOffline)) !== isOffline) {
-    yield take(connectionChanged.match);
+// One lost request may be one section's trouble. Only a lost ping is an outage.
+function* checkServer() {
+  const {error} = yield yield put(
+    api.endpoints.ping.initiate(undefined, {track: false}),
+  );
+  if (error?.code === OFFLINE.code) {
+    yield put(connectionChanged({isServerReachable: false}));
   }
 }
 
 function* recoverFromOutages() {
   while (true) {
-    yield* waitUntilOffline(true);
+    yield* waitFor(selectIsOffline);
     for (let tries = 0; yield select(selectIsOffline); tries++) {
       yield race([delay(backoff(tries)), take(connectionChanged.match)]);
-      yield yield put(api.endpoints.ping.initiate(undefined, {track: false}));
+      yield* checkServer();
     }
     yield put(refreshEverything());
   }
@@ -31,6 +42,7 @@ function* recoverFromOutages() {
 
 export function* watchConnection({network}) {
   yield fork(recoverFromOutages);
+  yield takeLeading(requestLost.match, checkServer);
   yield takeEvery(
     eventChannel(
       emit => network.watch(hasNetwork => emit({hasNetwork})),

@@ -3,8 +3,8 @@ import {put, select, take, takeEvery} from 'redux-saga/effects';
 import {io} from 'socket.io-client';
 import {api, refreshEverything} from '../../queries/api.js';
 import {connectionChanged, noticeArrived, threadOpened} from '../connection.js';
-import {selectToken} from '../session.js';
-import {waitForGoodStanding} from './good-standing.js';
+import {selectIsInGoodStanding, selectToken} from '../session.js';
+import {waitFor} from './wait-for.js';
 
 const RETRY_WAIT = 5000;
 
@@ -57,7 +57,7 @@ function listen(socket, emit, threadIds) {
 }
 
 export function* stayLive({apiUrl}) {
-  yield* waitForGoodStanding();
+  yield* waitFor(selectIsInGoodStanding);
   const socket = io(apiUrl, {
     transports: ['websocket'],
     forceNew: true,

@@ -1,43 +1,43 @@
-import {delay, put, select, take} from 'redux-saga/effects';
-import {isPassing} from '../../queries/problems.js';
+import {delay, put} from 'redux-saga/effects';
+import {isAccountHold, isPassing} from '../../queries/problems.js';
 import {savedApi} from '../../queries/saved.js';
-import {firstChangeSettled, lookDeleted, lookSaved} from '../lookbook-queue.js';
+import {selectIsOffline} from '../connection.js';
+import {firstChangeSent, firstChangeSettled} from '../lookbook-queue.js';
+import {selectIsInGoodStanding} from '../session.js';
 import {backoff} from './backoff.js';
-import {waitUntilOffline} from './connection.js';
+import {waitFor} from './wait-for.js';
 
-const {lookbook, saveLook, deleteLook} = savedApi.endpoints;
+const {saveLook, deleteLook} = savedApi.endpoints;
 
-const selectFirstChange = state => state.lookbookQueue.changes[0];
+const selectChangeToSend = state =>
+  !selectIsOffline(state) &&
+  selectIsInGoodStanding(state) &&
+  state.lookbookQueue.changes[0];
 
-function* send({type, item: {id, styleId, portfolioItemId, photoId, note}}) {
-  const request =
-    type === 'save'
-      ? saveLook.initiate(
-          {id, styleId, portfolioItemId, photoId, note},
-          {track: false},
-        )
-      : deleteLook.initiate({id}, {track: false});
-  for (let failures = 0; ; failures++) {
-    yield* waitUntilOffline(false);
-    const {data, error} = yield yield put(request);
-    if (!error || !isPassing(error)) {
-      return {savedId: data?.id, problem: error};
-    }
-    yield delay(backoff(failures));
-  }
-}
+const requestFor = ({
+  type,
+  item: {id, styleId, portfolioItemId, photoId, note},
+}) =>
+  type === 'save'
+    ? saveLook.initiate(
+        {id, styleId, portfolioItemId, photoId, note},
+        {track: false},
+      )
+    : deleteLook.initiate({id}, {track: false});
 
 export function* syncLookbook() {
+  let failures = 0;
   while (true) {
-    while (!(yield select(selectFirstChange))) {
-      yield take([lookSaved.match, lookDeleted.match]);
+    const change = yield* waitFor(selectChangeToSend);
+    yield put(firstChangeSent());
+    const {data: saved, error: problem} = yield yield put(requestFor(change));
+    if (problem && (isPassing(problem) || isAccountHold(problem))) {
+      yield delay(backoff(failures++));
+    } else {
+      failures = 0;
+      // A list that was asked for before this change would overwrite it.
+      yield yield put(savedApi.util.getRunningQueryThunk('lookbook'));
+      yield put(firstChangeSettled({id: change.item.id, saved, problem}));
     }
-    const outcome = yield* send(yield select(selectFirstChange));
-    // The change stays laid over the list until the list has it, so nothing blinks.
-    yield yield put(savedApi.util.getRunningQueryThunk('lookbook'));
-    yield yield put(
-      lookbook.initiate(undefined, {subscribe: false, forceRefetch: true}),
-    );
-    yield put(firstChangeSettled(outcome));
   }
 }

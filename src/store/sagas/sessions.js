@@ -1,63 +1,50 @@
-import {
-  all,
-  call,
-  put,
-  race,
-  select,
-  take,
-  takeEvery,
-} from 'redux-saga/effects';
-import {accountApi} from '../../queries/account.js';
-import {api} from '../../queries/api.js';
+import {buffers} from 'redux-saga';
+import {actionChannel, call, put, select, take} from 'redux-saga/effects';
 import {ALLERGIES_ENTRY} from '../../queries/hair-profile.js';
+import {wipeOwed} from '../preferences.js';
 import {
   accountChanged,
   selectToken,
-  selectUser,
+  sessionLost,
   signedIn,
   signedOut,
 } from '../session.js';
-import {stayLive} from './live.js';
-import {syncLookbook} from './lookbook.js';
-import {keepOfflineCopies} from './offline.js';
+import {attempt} from './attempt.js';
 
 export const SESSION_ENTRY = 'session';
 
-function* saveSession({keychain}) {
-  const saved = {
-    token: yield select(selectToken),
-    user: yield select(selectUser),
-  };
-  yield call(keychain.set, SESSION_ENTRY, JSON.stringify(saved));
+function* restoreSession(keychain) {
+  const saved = JSON.parse(yield call(keychain.get, SESSION_ENTRY));
+  if (saved) {
+    yield put(signedIn(saved));
+  }
 }
 
-function* whileSignedIn(device) {
-  yield takeEvery(accountChanged.match, saveSession, device);
-  yield put(accountApi.endpoints.account.initiate());
-  yield all(
-    [saveSession, stayLive, syncLookbook, keepOfflineCopies].map(saga =>
-      call(saga, device),
-    ),
+function* writeSession(keychain) {
+  const {token, user} = yield select(state => state.session);
+  if (!token) {
+    yield put(wipeOwed(!(yield* attempt(keychain.remove, SESSION_ENTRY))));
+    yield* attempt(keychain.remove, ALLERGIES_ENTRY);
+  } else if (
+    yield* attempt(keychain.set, SESSION_ENTRY, JSON.stringify({token, user}))
+  ) {
+    yield put(wipeOwed(false));
+  }
+}
+
+// One write at a time, so that a slow save cannot land after a sign-out's wipe.
+export function* keepSession({keychain}) {
+  const isWipeOwed = yield select(state => state.preferences.isWipeOwed);
+  yield* attempt(isWipeOwed ? writeSession : restoreSession, keychain);
+  if (!(yield select(selectToken))) {
+    yield put(sessionLost());
+  }
+  const changes = yield actionChannel(
+    [signedIn.match, accountChanged.match, signedOut.match],
+    buffers.sliding(1),
   );
-}
-
-function* wipeDevice({keychain, files}) {
-  yield put(api.util.resetApiState());
-  yield all([
-    call(keychain.remove, SESSION_ENTRY),
-    call(keychain.remove, ALLERGIES_ENTRY),
-    call(files.keepOnly, []),
-  ]);
-}
-
-export function* runSessions(device) {
-  const saved = yield call(device.keychain.get, SESSION_ENTRY);
-  yield put(saved ? signedIn(JSON.parse(saved)) : signedOut());
   while (true) {
-    if (!(yield select(selectToken))) {
-      yield take(signedIn.match);
-    }
-    yield race([call(whileSignedIn, device), take(signedOut.match)]);
-    yield call(wipeDevice, device);
+    yield take(changes);
+    yield* writeSession(keychain);
   }
 }
