@@ -20,6 +20,7 @@ export function Toasts({children}) {
   return (
     <ToastProvider
       duration={3000}
+      offsetTop={insets.top + 8}
       offsetBottom={insets.bottom + HEIGHT_ABOVE_BARS}
       renderToast={renderToast}>
       {children}
