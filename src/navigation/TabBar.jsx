@@ -44,7 +44,10 @@ export function TabBar({state, navigation, insets}) {
                 : label
             }
             aria-selected={isActive}
-            onPress={() => navigation.navigate(name, params)}
+            onPress={() => {
+              navigation.emit({type: 'tabPress', target: key});
+              navigation.navigate(name, params);
+            }}
             style={styles.tab}>
             <Icon
               name={isActive ? icon : `${icon}-outline`}

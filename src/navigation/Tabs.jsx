@@ -3,6 +3,7 @@ import {useAccount} from '../hooks/useAccount.js';
 import {TABS} from './tab-screens.js';
 import {TabBar} from './TabBar.jsx';
 import {useNoticeToasts} from './useNoticeToasts.js';
+import {useRefusalToasts} from './useRefusalToasts.js';
 import {withOverlays} from './withOverlays.jsx';
 
 const Tab = createBottomTabNavigator();
@@ -12,6 +13,7 @@ const drawTabBar = props => <TabBar {...props} />;
 export function Tabs() {
   const {role} = useAccount();
   useNoticeToasts();
+  useRefusalToasts();
   return (
     <Tab.Navigator
       tabBar={drawTabBar}

@@ -1,3 +1,5 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
 import {RefreshControl, StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {IconButton} from '../../components/controls/IconButton.jsx';
@@ -7,42 +9,28 @@ import {Icon} from '../../components/Icon.jsx';
 import {Body} from '../../components/layout/Body.jsx';
 import {Row} from '../../components/layout/Row.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
-import {Section} from '../../components/layout/Section.jsx';
 import {Stack} from '../../components/layout/Stack.jsx';
 import {Logo} from '../../components/Logo.jsx';
 import {NoticeBell} from '../../components/NoticeBell.jsx';
 import {PopularTerms} from '../../components/PopularTerms.jsx';
-import {ProfilePrompt} from '../../components/styles/ProfilePrompt.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useBusy} from '../../hooks/useBusy.js';
-import {useHairProfile} from '../../hooks/useKept.js';
+import {useIsOffline} from '../../hooks/useIsOffline.js';
 import {useWords} from '../../hooks/useWords.js';
-import {traitsText} from '../../i18n/phrases.js';
 import {api, refreshEverything} from '../../queries/api.js';
-import {
-  useRecommendedStylesInfiniteQuery,
-  useStylesInfiniteQuery,
-} from '../../queries/styles.js';
 import {GUTTER} from '../../theme/index.js';
 import {NextVisit} from './NextVisit.jsx';
-import {StyleRail} from './StyleRail.jsx';
-import {VideoCategories} from './VideoCategories.jsx';
+import {StyleSections} from './StyleSections.jsx';
 
 export function HomeScreen({navigation}) {
   const {t} = useWords();
   const dispatch = useDispatch();
-  const {data: profile} = useHairProfile();
+  const isOffline = useIsOffline();
+  const body = useRef(null);
+  useScrollToTop(body);
   const [refresh, isRefreshing] = useBusy(() => {
     dispatch(refreshEverything());
     return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-  });
-  const seeAll = (list, title) => ({
-    title,
-    action: {
-      label: t('styles.seeAll'),
-      fullLabel: `${t('styles.seeAll')}: ${title}`,
-      onPress: () => navigation.navigate('StyleList', {list}),
-    },
   });
 
   const header = (
@@ -62,6 +50,7 @@ export function HomeScreen({navigation}) {
   return (
     <Screen isTab header={header}>
       <Body
+        ref={body}
         gap={16}
         refreshControl={
           <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />
@@ -75,22 +64,12 @@ export function HomeScreen({navigation}) {
               </Text>
             </Row>
           </Tap>
-          <PopularTerms onPick={q => navigation.navigate('Search', {q})} />
+          {!isOffline && (
+            <PopularTerms onPick={q => navigation.navigate('Search', {q})} />
+          )}
         </Stack>
         <NextVisit />
-        <Section
-          large
-          note={traitsText(t, profile)}
-          {...seeAll('recommended', t('styles.lists.recommended'))}>
-          <ProfilePrompt />
-          <StyleRail query={useRecommendedStylesInfiniteQuery({})} />
-        </Section>
-        <Section large {...seeAll('videos', t('styles.lists.videos'))}>
-          <VideoCategories />
-        </Section>
-        <Section large {...seeAll('trending', t('styles.lists.trending'))}>
-          <StyleRail query={useStylesInfiniteQuery({})} />
-        </Section>
+        <StyleSections />
       </Body>
     </Screen>
   );

@@ -11,6 +11,7 @@ import {Photo} from '../../components/photos/Photo.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useAppointments} from '../../hooks/useKept.js';
 import {useNow} from '../../hooks/useNow.js';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 import {useNextVisitQuery} from '../../queries/bookings.js';
@@ -82,7 +83,12 @@ function DueVisit({record}) {
 
 export function NextVisit() {
   const query = useNextVisitQuery();
-  const [keptBooking] = useAppointments('upcoming').data ?? [];
+  const now = useNow();
+  // The copy on the device may be days old.
+  const keptBooking = useAppointments('upcoming').data?.find(
+    ({endsAt}) => new Date(endsAt) > now,
+  );
+  useRefetchOnFocus(query);
   const {booking = keptBooking, due} = query.data ?? {};
   if (booking) {
     return <Appointment booking={booking} />;

@@ -2,19 +2,16 @@ import {photoIdOf} from '@gyeol/domain/photos';
 import {LOOKBOOK_NOTE} from '@gyeol/domain/saved';
 import {titleOf} from '@gyeol/domain/styles';
 import {useNavigation} from '@react-navigation/native';
-import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {Tap} from '../../components/controls/Tap.jsx';
-import {Stack} from '../../components/layout/Stack.jsx';
 import {MoreButton} from '../../components/overlays/MoreButton.jsx';
 import {PromptSheet} from '../../components/overlays/PromptSheet.jsx';
 import {PhotoRibbon} from '../../components/photos/OnPhoto.jsx';
-import {Photo} from '../../components/photos/Photo.jsx';
 import {DeleteLookSheet} from '../../components/styles/DeleteLookSheet.jsx';
-import {Text} from '../../components/Text.jsx';
+import {PictureTile} from '../../components/styles/PictureTile.jsx';
 import {useDevice} from '../../hooks/useDevice.js';
 import {useOverlays} from '../../hooks/useOverlays.js';
 import {useWords} from '../../hooks/useWords.js';
+import {linkTo} from '../../navigation/links.js';
 import {lookDeleted, lookSaved} from '../../store/lookbook-queue.js';
 
 export function lookTitle({t, language}, item) {
@@ -22,6 +19,20 @@ export function lookTitle({t, language}, item) {
     return t('myStyle.unavailable');
   }
   return titleOf(item, language) ?? t('myStyle.ownPicture');
+}
+
+// Where a look was saved from. Her own pictures have no such place.
+function sourceOf({styleId, portfolioItemId}) {
+  if (styleId) {
+    return {screen: 'Style', id: styleId, link: linkTo(`styles/${styleId}`)};
+  }
+  return (
+    portfolioItemId && {
+      screen: 'Work',
+      id: portfolioItemId,
+      link: linkTo(`works/${portfolioItemId}`),
+    }
+  );
 }
 
 export function LookTile({item, onShow}) {
@@ -33,6 +44,7 @@ export function LookTile({item, onShow}) {
   const {share, files} = useDevice();
   const {id, note, imageUrl} = item;
   const title = lookTitle(words, item);
+  const source = sourceOf(item);
 
   const editNote = () =>
     open(PromptSheet, {
@@ -46,11 +58,20 @@ export function LookTile({item, onShow}) {
     });
   const shareLook = async () =>
     share({
-      message: [title, note].filter(Boolean).join('\n'),
+      message: [title, note, source?.link].filter(Boolean).join('\n'),
       fileUri: await files.find(photoIdOf(imageUrl)),
     });
   const uses = [
-    {icon: 'create-outline', label: t('myStyle.editNote'), onPress: editNote},
+    source && {
+      icon: 'open-outline',
+      label: t(`myStyle.sources.${source.screen}`),
+      onPress: () => navigation.navigate(source.screen, {id: source.id}),
+    },
+    {
+      icon: 'create-outline',
+      label: note ? t('myStyle.editNote') : t('myStyle.addNote'),
+      onPress: editNote,
+    },
     !item.isPending && {
       icon: 'chatbubbles-outline',
       label: t('myStyle.askAbout'),
@@ -68,27 +89,19 @@ export function LookTile({item, onShow}) {
   };
 
   return (
-    <Stack gap={4} role="article" aria-label={title}>
-      <View>
-        <Tap label={title} disabled={!imageUrl} onPress={() => onShow(id)}>
-          <Photo url={imageUrl} icon="eye-off-outline">
-            {item.isPending && <PhotoRibbon label={t('myStyle.pending')} />}
-          </Photo>
-        </Tap>
+    <PictureTile
+      title={title}
+      line={note}
+      url={imageUrl}
+      mark={item.isPending && <PhotoRibbon label={t('myStyle.pending')} />}
+      action={
         <MoreButton
           onPhoto
           title={title}
           options={[...(imageUrl ? uses : []), remove]}
         />
-      </View>
-      <Text kind="strong" lines={2}>
-        {title}
-      </Text>
-      {note ? (
-        <Text kind="small" lines={3}>
-          {note}
-        </Text>
-      ) : null}
-    </Stack>
+      }
+      onPress={() => onShow(id)}
+    />
   );
 }

@@ -3,7 +3,8 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner.jsx';
 import {Link} from '../../components/controls/Link.jsx';
 import {Row} from '../../components/layout/Row.jsx';
-import {Section} from '../../components/layout/Section.jsx';
+import {Stack} from '../../components/layout/Stack.jsx';
+import {Wash} from '../../components/layout/Wash.jsx';
 import {PhotoViewer} from '../../components/photos/PhotoViewer.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {QueryList} from '../../components/states/QueryList.jsx';
@@ -27,10 +28,9 @@ function Refusals() {
         icon="alert-circle-outline"
         title={t('myStyle.refused')}>
         {refused.map(({item, problem}, index) => (
-          <Text
-            key={
-              index
-            }>{`${lookTitle(words, item)}: ${explain(problem)}`}</Text>
+          <Text key={index}>
+            {lookTitle(words, item)}: {explain(problem)}
+          </Text>
         ))}
         <Row>
           <Link
@@ -65,14 +65,24 @@ export function Lookbook() {
     <>
       <Refusals />
       {shown.length > 0 && (
-        <Section
-          title={t('myStyle.wannabe')}
-          action={{
-            icon: 'expand-outline',
-            label: t('myStyle.showInSalon'),
-            onPress: () => show(shown[0].id),
-          }}
-        />
+        <Wash tone="brand">
+          <Row>
+            <Stack grow gap={0}>
+              <Text kind="name" colour="white" role="heading">
+                {t('myStyle.wannabe')}
+              </Text>
+              <Text kind="small" colour="brandTint">
+                {t('myStyle.lookCount', {total: shown.length})}
+              </Text>
+            </Stack>
+            <Link
+              colour="white"
+              icon="expand-outline"
+              label={t('myStyle.showInSalon')}
+              onPress={() => show(shown[0].id)}
+            />
+          </Row>
+        </Wash>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/controls/IconButton.jsx';
 import {Row} from '../../components/layout/Row.jsx';
 import {Stack} from '../../components/layout/Stack.jsx';
@@ -11,20 +11,27 @@ import {useWords} from '../../hooks/useWords.js';
 import {colours, radii} from '../../theme/index.js';
 import {SeekBar} from './SeekBar.jsx';
 
-export function Player({style, onNext}) {
+export function Player({style, isMuted, onMute, onNext}) {
   const {t} = useWords();
   const {Video, apiUrl} = useDevice();
   const video = useRef(null);
   const isFocused = useIsFocused();
   const [isPaused, setIsPaused] = useState(false);
-  const [isMuted, setIsMuted] = useState(true);
   const [hasFailed, setHasFailed] = useState(false);
   const [duration, setDuration] = useState(0);
   const [position, setPosition] = useState(0);
 
   function seek(seconds) {
-    video.current?.seek(seconds);
-    setPosition(seconds);
+    if (duration > 0) {
+      video.current.seek(seconds);
+      setPosition(seconds);
+    }
+  }
+
+  function fail() {
+    setHasFailed(true);
+    setDuration(0);
+    setPosition(0);
   }
 
   return (
@@ -41,16 +48,22 @@ export function Player({style, onNext}) {
           />
         ) : (
           <>
-            {duration === 0 && <Photo url={style.imageUrl} fills />}
+            {position === 0 && <Photo url={style.imageUrl} fills />}
             <Video
               ref={video}
               uri={apiUrl + style.videoUrl}
-              paused={isPaused || !isFocused}
+              paused={isPaused || !isFocused || duration === 0}
               muted={isMuted}
               style={StyleSheet.absoluteFill}
               onLoad={loaded => setDuration(loaded.duration)}
               onProgress={({currentTime}) => setPosition(currentTime)}
-              onError={() => setHasFailed(true)}
+              onError={fail}
+            />
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              style={StyleSheet.absoluteFill}
+              onPress={() => setIsPaused(!isPaused)}
             />
           </>
         )}
@@ -65,7 +78,7 @@ export function Player({style, onNext}) {
         <IconButton
           icon={isMuted ? 'volume-mute-outline' : 'volume-high-outline'}
           label={isMuted ? t('styles.unmute') : t('styles.mute')}
-          onPress={() => setIsMuted(!isMuted)}
+          onPress={() => onMute(!isMuted)}
         />
         <IconButton
           icon="play-skip-forward"

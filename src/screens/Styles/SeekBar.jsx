@@ -50,11 +50,9 @@ export function SeekBar({position, duration, onSeek}) {
           </View>
         </View>
       </GestureDetector>
-      <Text
-        kind="small"
-        style={
-          styles.time
-        }>{`${clockText(position)} / ${clockText(duration)}`}</Text>
+      <Text kind="small" style={styles.time}>
+        {clockText(position)} / {clockText(duration)}
+      </Text>
     </>
   );
 }

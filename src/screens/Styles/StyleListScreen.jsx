@@ -1,11 +1,15 @@
+import {SERVICE_TYPES} from '@gyeol/domain/hair';
 import {Rail} from '../../components/layout/Rail.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {QueryList} from '../../components/states/QueryList.jsx';
 import {ProfilePrompt} from '../../components/styles/ProfilePrompt.jsx';
 import {StyleTile} from '../../components/styles/StyleTile.jsx';
+import {Text} from '../../components/Text.jsx';
 import {AllChip, TypeChips} from '../../components/TypeChips.jsx';
+import {useHairProfile} from '../../hooks/useKept.js';
 import {useWords} from '../../hooks/useWords.js';
+import {traitsText} from '../../i18n/phrases.js';
 import {openTab} from '../../navigation/links.js';
 import {
   useRecommendedStylesInfiniteQuery,
@@ -17,7 +21,7 @@ export function StyleListScreen({navigation, route: {params}}) {
   const list = ['recommended', 'videos'].includes(params?.list)
     ? params.list
     : 'trending';
-  const category = params?.category;
+  const category = SERVICE_TYPES.find(type => type === params?.category);
   const isPersonal = list === 'recommended';
   const opensVideo = list === 'videos';
   const recommended = useRecommendedStylesInfiniteQuery(
@@ -25,9 +29,10 @@ export function StyleListScreen({navigation, route: {params}}) {
     {skip: !isPersonal},
   );
   const listed = useStylesInfiniteQuery(
-    {category, withVideo: opensVideo},
+    {category, withVideo: opensVideo || undefined},
     {skip: isPersonal},
   );
+  const traits = traitsText(t, useHairProfile().data);
   const choose = next => navigation.setParams({category: next ?? undefined});
 
   return (
@@ -40,7 +45,11 @@ export function StyleListScreen({navigation, route: {params}}) {
         skeleton="pairs"
         header={
           isPersonal ? (
-            <ProfilePrompt />
+            traits ? (
+              <Text colour="quiet">{traits}</Text>
+            ) : (
+              <ProfilePrompt />
+            )
           ) : (
             <Rail>
               <AllChip isOn={!category} onPress={choose} />

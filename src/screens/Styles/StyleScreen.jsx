@@ -2,11 +2,13 @@ import {sizedPhotoUrl} from '@gyeol/domain/photos';
 import {TYPE_NAMES} from '@gyeol/domain/style-terms';
 import {descriptionOf, titleOf} from '@gyeol/domain/styles';
 import {Button} from '../../components/controls/Button.jsx';
+import {Link} from '../../components/controls/Link.jsx';
 import {MatchingTraits} from '../../components/hair/MatchingTraits.jsx';
 import {Body} from '../../components/layout/Body.jsx';
 import {Footer} from '../../components/layout/Footer.jsx';
 import {Row} from '../../components/layout/Row.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
+import {Stack} from '../../components/layout/Stack.jsx';
 import {PhotoStage} from '../../components/photos/PhotoStage.jsx';
 import {ShareButton} from '../../components/ShareButton.jsx';
 import {Loaded, shownDataOf} from '../../components/states/Loaded.jsx';
@@ -48,27 +50,31 @@ export function StyleScreen({
       <Loaded query={query} skeleton="page">
         {() => (
           <>
-            <Body gap={16}>
+            <Body key={id} gap={16}>
               <PhotoStage photoUrls={style.photoUrls} />
-              <Row wrap gap={6}>
-                <Tag label={TYPE_NAMES[style.category][language]} />
-                <Tag
-                  tone="quiet"
-                  label={t(`styles.genderFits.${style.genderFit}`)}
-                />
-              </Row>
-              <Text kind="lead" colour="body">
-                {descriptionOf(style, language)}
-              </Text>
-              {style.videoUrl && (
-                <Button
-                  small
-                  kind="tinted"
-                  icon="play"
-                  label={t('styles.watch')}
-                  onPress={() => navigation.navigate('Video', {id})}
-                />
-              )}
+              <Stack gap={4}>
+                <Row spread>
+                  <Row wrap gap={6}>
+                    <Tag label={TYPE_NAMES[style.category][language]} />
+                    <Tag
+                      tone="quiet"
+                      label={t(`styles.genderFits.${style.genderFit}`)}
+                    />
+                  </Row>
+                  {style.videoUrl && (
+                    <Link
+                      icon="play-circle"
+                      label={t('styles.watch')}
+                      onPress={() =>
+                        navigation.navigate('Video', {id}, {pop: true})
+                      }
+                    />
+                  )}
+                </Row>
+                <Text kind="lead" colour="body">
+                  {descriptionOf(style, language)}
+                </Text>
+              </Stack>
               <MatchingTraits title={t('styles.suits')} tags={style.tags} />
               <DesignersWithStyle style={style} />
             </Body>

@@ -1,5 +1,6 @@
 import {descriptionOf, titleOf} from '@gyeol/domain/styles';
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button.jsx';
 import {Footer} from '../../components/layout/Footer.jsx';
@@ -14,11 +15,14 @@ import {useWords} from '../../hooks/useWords.js';
 import {useStylesInfiniteQuery} from '../../queries/styles.js';
 import {Player} from './Player.jsx';
 import {SaveStyleButton} from './SaveStyleButton.jsx';
+import {StyleScreen} from './StyleScreen.jsx';
 import {useStyle} from './useStyle.js';
 
 function Watching({style}) {
   const {t, language} = useWords();
   const navigation = useNavigation();
+  // Kept here, so that it holds for the next video.
+  const [isMuted, setIsMuted] = useState(true);
   const {id, category} = style;
   const videos =
     itemsOf(useStylesInfiniteQuery({category, withVideo: true}).data) ?? [];
@@ -31,6 +35,8 @@ function Watching({style}) {
         <Player
           key={id}
           style={style}
+          isMuted={isMuted}
+          onMute={setIsMuted}
           onNext={next ? () => navigation.setParams({id: next.id}) : undefined}
         />
         <Row gap={12} style={styles.about}>
@@ -44,7 +50,7 @@ function Watching({style}) {
         <Button
           kind="outline"
           label={t('styles.details')}
-          onPress={() => navigation.navigate('Style', {id})}
+          onPress={() => navigation.navigate('Style', {id}, {pop: true})}
         />
         <SaveStyleButton style={style} />
       </Footer>
@@ -52,10 +58,13 @@ function Watching({style}) {
   );
 }
 
-export function VideoScreen({route: {params}}) {
+export function VideoScreen(props) {
   const {language} = useWords();
-  const query = useStyle(params.id);
+  const query = useStyle(props.route.params.id);
   const style = shownDataOf(query);
+  if (style && !style.videoUrl) {
+    return <StyleScreen {...props} />;
+  }
   return (
     <Screen title={style && titleOf(style, language)}>
       <Loaded query={query} skeleton="page">
