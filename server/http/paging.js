@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {given} from '../db/prepared.js';
 import {id, instant, numeric} from './inputs.js';
 
+export const USUAL_PAGE = 20;
 const LARGEST_PAGE = 50;
 
 export const encodeCursor = key =>
@@ -17,7 +18,7 @@ function decodeCursor(cursor) {
 }
 
 // A cursor is the sort key of the last row seen; `key` lists its parts' schemas.
-export const pageFields = (key = [instant, id], size = 20) => ({
+export const pageFields = (key = [instant, id], size = USUAL_PAGE) => ({
   cursor: z
     .string()
     .max(300)
@@ -31,13 +32,20 @@ export const pageQuery = z.object(pageFields());
 
 // Orders a prepared query by `columns` and starts it after the cursor, if any.
 // It reads one row more than asked, which tells whether a next page exists.
-export function keyset(query, {where, columns, ascending, hasCursor}) {
+export function keyset(
+  query,
+  {where, columns, ascending, hasCursor, isUsualSize},
+) {
   const last = columns.map((_, index) => given(`after${index}`));
   const beyond = sql`${columns} ${sql.raw(ascending ? '>' : '<')} ${last}`;
+  // Not knowing the limit, PostgreSQL would plan a long list afresh each time.
+  const rowLimit = isUsualSize
+    ? sql.raw(String(USUAL_PAGE + 1))
+    : given('rowLimit');
   return query
     .where(hasCursor ? sql`${where ?? sql`true`} and ${beyond}` : where)
     .orderBy(...(ascending ? columns : columns.map(column => desc(column))))
-    .limit(given('rowLimit'));
+    .limit(rowLimit);
 }
 
 export const keysetValues = ({cursor = [], limit}) => ({

@@ -1,5 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {Logger} from 'graphile-worker';
+import {given, preparedRow} from '../db/prepared.js';
 
 export const queueOptions = ({db, log}) => ({
   pgPool: db.$client,
@@ -12,8 +13,10 @@ export const queueOptions = ({db, log}) => ({
 });
 
 export const addJobCall = (task, payload) =>
-  sql`graphile_worker.add_job(${task}, ${payload}::json)`;
+  sql`(graphile_worker.add_job(${task}, ${payload}::json)).id`;
+
+const addJob = preparedRow({id: addJobCall(given('task'), given('payload'))});
 
 // The job commits or rolls back with the transaction that queues it.
 export const queueJob = (tx, task, payload) =>
-  tx.execute(sql`select from ${addJobCall(task, JSON.stringify(payload))}`);
+  addJob(tx, {task, payload: JSON.stringify(payload)});

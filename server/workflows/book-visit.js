@@ -1,5 +1,4 @@
 import {inTransaction} from '../db/connect.js';
-import {findBooking} from '../features/bookings/read-bookings.js';
 import {requestBooking} from '../features/bookings/request-booking.js';
 import {applySuggestion} from '../features/consultations/suggestions.js';
 import {findVisibleWork} from '../features/portfolio/read-works.js';
@@ -14,9 +13,9 @@ async function titleOfLook(tx, {portfolioItemId, designerId}) {
 }
 
 // A booking, with the look that she picked or the price that she was offered.
-export async function bookVisit({db, clock}, request) {
+export function bookVisit({db, clock}, request) {
   const now = clock.now();
-  const id = await inTransaction(db, tx =>
+  return inTransaction(db, tx =>
     requestBooking(tx, now, request, async services => ({
       services: request.suggestionId
         ? await applySuggestion(tx, now, request, services)
@@ -24,5 +23,4 @@ export async function bookVisit({db, clock}, request) {
       lookTitle: request.portfolioItemId && (await titleOfLook(tx, request)),
     })),
   );
-  return findBooking(db, id);
 }

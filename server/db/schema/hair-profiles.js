@@ -1,4 +1,4 @@
-import {date, index, pgTable, text} from 'drizzle-orm/pg-core';
+import {date, index, integer, pgTable, text, unique} from 'drizzle-orm/pg-core';
 import {
   belongsTo,
   hairTraits,
@@ -46,7 +46,9 @@ export const profileViews = pgTable(
   {
     id: id(),
     bookingId: belongsTo(() => bookings.id),
+    // Two requests that race work out the same number, so only one is kept.
+    number: integer().notNull(),
     viewedAt: instant().notNull(),
   },
-  table => [index().on(table.bookingId, table.viewedAt)],
+  table => [unique('profile_views_once').on(table.bookingId, table.number)],
 );

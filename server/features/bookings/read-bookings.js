@@ -20,38 +20,37 @@ export const lookPhotoIdOf = workId => sql`(
 export const presentLook = (title, photoId) =>
   title && {title, imageUrl: publicPhotoUrl(photoId)};
 
-export const selectBookings = db =>
-  db
-    .select({
-      ...pick(
-        bookings,
-        'id customerId designerId serviceId slotId services total salonName',
-      ),
-      ...pick(
-        bookings,
-        'startsAt endsAt status steps respondBy note profileShared recordsShared',
-      ),
-      ...pick(bookings, 'portfolioItemId lookTitle suggestionId createdAt'),
-      customerName: sql`(select display_name from users where id = bookings.customer_id)`,
-      designer: sql`(
-        select json_build_object('displayName', display_name, 'photoId', photo_id,
-          'regionCode', profile.region_code, 'address', address, 'phone', phone)
-        from designer_profiles profile join users on users.id = user_id
-        where user_id = bookings.designer_id and deletion_requested_at is null)`,
-      lookPhotoId: lookPhotoIdOf(sql`bookings.portfolio_item_id`),
-      visitNumber: sql`(
-        select count(*)::int + 1 from bookings earlier
-        where (earlier.customer_id, earlier.designer_id) = (bookings.customer_id, bookings.designer_id)
-          and earlier.status = 'completed' and earlier.starts_at < bookings.starts_at)`,
-      recordId: sql`(select id from hair_records where booking_id = bookings.id and bookings.status = 'completed')`,
-      review: sql`case when bookings.status = 'completed' then ${reviewOf(sql`bookings.id`)} end`,
-    })
-    .from(bookings);
-
 // Null while the visit can still be reviewed.
 export const reviewOf = bookingId => sql`(
   select json_build_object('id', id, 'isGone', deleted_at is not null or moderation = 'removed')
   from reviews where booking_id = ${bookingId})`;
+
+export const BOOKING_FIELDS = {
+  ...pick(
+    bookings,
+    'id customerId designerId serviceId slotId services total salonName',
+  ),
+  ...pick(
+    bookings,
+    'startsAt endsAt status steps respondBy note profileShared recordsShared',
+  ),
+  ...pick(bookings, 'portfolioItemId lookTitle suggestionId createdAt'),
+  customerName: sql`(select display_name from users where id = bookings.customer_id)`,
+  designer: sql`(
+        select json_build_object('displayName', display_name, 'photoId', photo_id,
+          'regionCode', profile.region_code, 'address', address, 'phone', phone)
+        from designer_profiles profile join users on users.id = user_id
+        where user_id = bookings.designer_id and deletion_requested_at is null)`,
+  lookPhotoId: lookPhotoIdOf(sql`bookings.portfolio_item_id`),
+  visitNumber: sql`(
+        select count(*)::int + 1 from bookings earlier
+        where (earlier.customer_id, earlier.designer_id) = (bookings.customer_id, bookings.designer_id)
+          and earlier.status = 'completed' and earlier.starts_at < bookings.starts_at)`,
+  recordId: sql`(select id from hair_records where booking_id = bookings.id and bookings.status = 'completed')`,
+  review: sql`case when bookings.status = 'completed' then ${reviewOf(sql`bookings.id`)} end`,
+};
+
+export const selectBookings = db => db.select(BOOKING_FIELDS).from(bookings);
 
 export const presentBooking = ({
   designer,

@@ -14,15 +14,16 @@ import {
   holdTime,
   readFacts,
 } from './hold-time.js';
+import {BOOKING_FIELDS, findBooking, presentBooking} from './read-bookings.js';
 
 const insert = prepared((tx, names) =>
   tx
     .insert(bookings)
     .values(Object.fromEntries(names.map(name => [name, given(name)])))
-    .returning({id: bookings.id}),
+    .returning(BOOKING_FIELDS),
 );
 
-// Gives the booking's id. `settleTerms(services)` lets the caller add a look or
+// Gives the booking. `settleTerms(services)` lets the caller add a look or
 // an agreed price; it is not asked again when the request is a retry.
 export async function requestBooking(tx, now, request, settleTerms) {
   const {serviceIds, expectedTotal, ...asked} = request;
@@ -40,7 +41,7 @@ export async function requestBooking(tx, now, request, settleTerms) {
     if (facts.firstTry.requestHash !== requestHash) {
       throw new Problem(422, 'idempotency_key_reused');
     }
-    return facts.firstTry.id;
+    return findBooking(tx, facts.firstTry.id);
   }
 
   checkMayRequest(facts);
@@ -70,14 +71,14 @@ export async function requestBooking(tx, now, request, settleTerms) {
     steps: [{action: 'request', by: 'customer', at: now, startsAt}],
     createdAt: now,
   };
-  const [{id}] = await explainViolations(
+  const [saved] = await explainViolations(
     insert(tx, booking, Object.keys(booking)),
     OVERLAP_REFUSALS,
   );
   await tell(tx, now, {
     side: 'designer',
     kind: 'booking_requested',
-    booking: {...booking, id},
+    booking: saved,
   });
-  return id;
+  return presentBooking(saved);
 }

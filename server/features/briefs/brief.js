@@ -26,7 +26,7 @@ export async function readBrief(ctx, designer, bookingId) {
     throw forbidden(refusal);
   }
   const {customerId, recordsShared} = booking;
-  await logViews(db, now, designer, [bookingId]);
+  await logViews(db, now, [bookingId]);
   const [{treatments, ...profile}, allergies, records] = await Promise.all([
     readHairProfile(db, customerId),
     readAllergies(ctx, customerId),
@@ -90,7 +90,6 @@ export async function listCautions({db, clock}, designer, date) {
     await logViews(
       db,
       now,
-      designer,
       items.map(({bookingId}) => bookingId),
     );
   }

@@ -1,4 +1,5 @@
 import {count, desc} from 'drizzle-orm';
+import {prepared} from '../../db/prepared.js';
 import {adAttributions} from '../../db/schema/support.js';
 import {keyedHash} from '../../secrets.js';
 
@@ -14,12 +15,16 @@ export const recordAttribution = (ctx, {campaign, advertisingIdHash}) =>
     })
     .onConflictDoNothing();
 
-export async function countByCampaign({db}) {
-  const items = await db
+const readCounts = prepared(db =>
+  db
     .select({campaign: adAttributions.campaign, devices: count()})
     .from(adAttributions)
     .groupBy(adAttributions.campaign)
     .orderBy(desc(count()), adAttributions.campaign)
-    .limit(MOST_CAMPAIGNS_SHOWN);
-  return {items, nextCursor: null};
-}
+    .limit(MOST_CAMPAIGNS_SHOWN),
+);
+
+export const countByCampaign = async ({db}) => ({
+  items: await readCounts(db),
+  nextCursor: null,
+});

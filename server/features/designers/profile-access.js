@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {given, preparedRow} from '../../db/prepared.js';
 import {isVisibleDesignerId} from '../../db/visibility.js';
 import {bearerToken} from '../../http/access.js';
@@ -24,8 +25,15 @@ export async function checkMayPreview(
   }
 }
 
-export async function checkProfileOpens(ctx, req, designerId) {
-  if (!(await isFindable(ctx.db, designerId))) {
-    await checkMayPreview(ctx, req, designerId);
+export const isOnOpenProfile = sql`(${given('isPreview')} or ${isVisibleDesignerId(given('designerId'))})`;
+
+// Reads a page of a list that has isOnOpenProfile among its conditions, so that
+// only an empty page needs a second question.
+export async function readOnProfile(ctx, req, designerId, readPage) {
+  const page = await readPage({designerId, isPreview: false});
+  if (page.items.length > 0 || (await isFindable(ctx.db, designerId))) {
+    return page;
   }
+  await checkMayPreview(ctx, req, designerId);
+  return readPage({designerId, isPreview: true});
 }

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {sql} from 'drizzle-orm';
 import {given, prepared} from '../../db/prepared.js';
 import {notices} from '../../db/schema/notices.js';
 import {addJobCall} from '../../jobs/queue.js';
@@ -16,7 +15,7 @@ const storeAndQueue = prepared(tx =>
       details: given('details'),
       createdAt: given('now'),
     })
-    .returning({job: sql`(${addJobCall('pushNotice', given('payload'))}).id`}),
+    .returning({job: addJobCall('pushNotice', given('payload'))}),
 );
 
 // Call it inside the transaction of the change that it tells of.

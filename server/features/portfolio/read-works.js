@@ -10,7 +10,8 @@ import {isShown, isVisibleDesigner} from '../../db/visibility.js';
 import {found} from '../../http/problems.js';
 import {
   checkMayPreview,
-  checkProfileOpens,
+  isOnOpenProfile,
+  readOnProfile,
 } from '../designers/profile-access.js';
 import {findReviewOfVisit} from '../reviews/read-reviews.js';
 
@@ -30,7 +31,9 @@ const readPage = pagedList(
     query: db.select(TILE).from(works),
     where: and(
       eq(works.designerId, given('designerId')),
-      isOwner ? ne(works.moderation, 'removed') : isShown(works.moderation),
+      isOwner
+        ? ne(works.moderation, 'removed')
+        : and(isShown(works.moderation), isOnOpenProfile),
       ...filters.map(name => eq(works[name], given(name))),
     ),
     columns: [works.position, works.id],
@@ -39,20 +42,20 @@ const readPage = pagedList(
   {keyOf: work => [work.position, work.id]},
 );
 
-export async function listPortfolio(
+export const listPortfolio = (
   ctx,
   req,
   designerId,
   {cursor, limit, ...filters},
-) {
-  await checkProfileOpens(ctx, req, designerId);
-  return readPage(ctx.db, {
-    page: {cursor, limit},
-    values: {...filters, designerId},
-    shape: {filters: Object.keys(filters)},
-    present: presentTile,
-  });
-}
+) =>
+  readOnProfile(ctx, req, designerId, values =>
+    readPage(ctx.db, {
+      page: {cursor, limit},
+      values: {...filters, ...values},
+      shape: {filters: Object.keys(filters)},
+      present: presentTile,
+    }),
+  );
 
 export const listOwnWorks = ({db}, designer, page) =>
   readPage(db, {

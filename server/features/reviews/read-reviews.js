@@ -6,7 +6,7 @@ import {given, preparedQuery} from '../../db/prepared.js';
 import {reviews} from '../../db/schema/reviews.js';
 import {isShown} from '../../db/visibility.js';
 import {found, notFound} from '../../http/problems.js';
-import {checkProfileOpens} from '../designers/profile-access.js';
+import {isOnOpenProfile, readOnProfile} from '../designers/profile-access.js';
 
 // A hidden review still counts in the rating, so that hiding one buys nothing.
 export const isCounted = and(
@@ -80,6 +80,7 @@ const sortedBy = (lead, leadOf) =>
       query: selectReviews(db),
       where: and(
         eq(reviews.designerId, given('designerId')),
+        isOnOpenProfile,
         isListed,
         ...filters.map(name => FILTERS[name]),
         needsAuthor(filters) ? sql`${authorName} is not null` : undefined,
@@ -95,20 +96,20 @@ const LISTS = {
   lowest: sortedBy([sql`(-rating)`], ({rating}) => -rating),
 };
 
-export async function listReviews(
+export const listReviews = (
   ctx,
   req,
   designerId,
   {cursor, limit, sort, ...filters},
-) {
-  await checkProfileOpens(ctx, req, designerId);
-  return LISTS[sort](ctx.db, {
-    page: {limit, cursor: sort === 'newest' ? cursor?.slice(1) : cursor},
-    values: {...filters, designerId},
-    shape: {filters: Object.keys(FILTERS).filter(name => filters[name])},
-    present: presentReview,
-  });
-}
+) =>
+  readOnProfile(ctx, req, designerId, values =>
+    LISTS[sort](ctx.db, {
+      page: {limit, cursor: sort === 'newest' ? cursor?.slice(1) : cursor},
+      values: {...filters, ...values},
+      shape: {filters: Object.keys(FILTERS).filter(name => filters[name])},
+      present: presentReview,
+    }),
+  );
 
 const readOfVisit = preparedQuery((db, bookingId) =>
   selectReviews(db).where(and(eq(reviews.bookingId, bookingId), isListed)),

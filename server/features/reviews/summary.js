@@ -2,10 +2,11 @@ import {publicPhotoUrl} from '@gyeol/domain/photos';
 import {RATINGS} from '@gyeol/domain/reviews';
 import {and, desc, eq, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
-import {given, prepared} from '../../db/prepared.js';
+import {given, preparedRow} from '../../db/prepared.js';
 import {reviewSummaries, reviews} from '../../db/schema/reviews.js';
+import {isVisibleDesignerId} from '../../db/visibility.js';
 import {setProfile} from '../designers/change-designer.js';
-import {checkProfileOpens} from '../designers/profile-access.js';
+import {checkMayPreview} from '../designers/profile-access.js';
 import {authorName, isCounted} from './read-reviews.js';
 
 const PHOTOS_IN_STRIP = 12;
@@ -65,15 +66,15 @@ export async function refreshSummary(tx, designerId) {
   await setProfile(tx, designerId, ratingOf(rows));
 }
 
-const read = prepared(db =>
-  db
-    .select()
-    .from(reviewSummaries)
-    .where(eq(reviewSummaries.designerId, given('designerId'))),
-);
+const read = preparedRow({
+  isVisible: isVisibleDesignerId(given('designerId')),
+  summary: sql`(select summary from ${reviewSummaries} where designer_id = ${given('designerId')})`,
+});
 
 export async function readSummary(ctx, req, designerId) {
-  await checkProfileOpens(ctx, req, designerId);
-  const [row] = await read(ctx.db, {designerId});
-  return row?.summary ?? summarise([]);
+  const {isVisible, summary} = await read(ctx.db, {designerId});
+  if (!isVisible) {
+    await checkMayPreview(ctx, req, designerId);
+  }
+  return summary ?? summarise([]);
 }

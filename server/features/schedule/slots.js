@@ -1,6 +1,6 @@
 // Callers hold the designer's lock.
 import {SLOT_MINUTES, endOfVisit, slotAt} from '@gyeol/domain/free-time';
-import {and, eq, gte, inArray, lt, sql} from 'drizzle-orm';
+import {and, eq, gte, inArray, lt, not, sql} from 'drizzle-orm';
 import {given, prepared} from '../../db/prepared.js';
 import {availabilitySlots as slots} from '../../db/schema/schedule.js';
 import {conflict} from '../../http/problems.js';
@@ -13,24 +13,22 @@ const isInRun = and(
   lt(slots.startsAt, given('endsAt')),
 );
 
-const makeMissing = prepared(tx =>
-  tx
-    .insert(slots)
-    .select(
-      sql`
-      select gen_random_uuid(), ${given('designerId')}::uuid, start, start + ${slotLength}, false
-      from generate_series(
-        ${given('startsAt')}::timestamptz, ${given('endsAt')}::timestamptz - ${slotLength}, ${slotLength}
-      ) as start`,
-    )
-    .onConflictDoNothing(),
-);
+const insertRun = (tx, isBooked) =>
+  tx.insert(slots).select(sql`
+    select gen_random_uuid(), ${given('designerId')}::uuid, start, start + ${slotLength}, ${isBooked}::boolean
+    from generate_series(
+      ${given('startsAt')}::timestamptz, ${given('endsAt')}::timestamptz - ${slotLength}, ${slotLength}
+    ) as start`);
+
+const makeMissing = prepared(tx => insertRun(tx, false).onConflictDoNothing());
 
 const claimFree = prepared(tx =>
-  tx
-    .update(slots)
-    .set({isBooked: true})
-    .where(and(isInRun, eq(slots.isBooked, false)))
+  insertRun(tx, true)
+    .onConflictDoUpdate({
+      target: [slots.designerId, slots.startsAt],
+      set: {isBooked: true},
+      setWhere: not(slots.isBooked),
+    })
     .returning({id: slots.id, startsAt: slots.startsAt}),
 );
 
@@ -40,7 +38,6 @@ const release = prepared(tx =>
 
 // Claims the whole run or throws, and gives its first slot's id.
 export async function claimRun(tx, run) {
-  await makeMissing(tx, run);
   const claimed = await claimFree(tx, run);
   if (claimed.length !== slotAt(run.endsAt) - slotAt(run.startsAt)) {
     throw conflict('slot_taken');
