@@ -13,6 +13,23 @@ async function checkHealth({db}) {
   return {status: 'ok'};
 }
 
+const firstWordOf = path => path.split('/', 2)[1];
+
+// Express tries routes one by one, so each first word of a path has its own router.
+function routeByFirstWord(ctx, routes) {
+  const routers = new Map(
+    routes.map(({path}) => [firstWordOf(path), express.Router()]),
+  );
+  for (const definition of routes) {
+    const {method, path} = definition;
+    routers.get(firstWordOf(path))[method](path, serveRoute(ctx, definition));
+  }
+  return (req, res, next) => {
+    const router = routers.get(firstWordOf(req.path));
+    return router ? router(req, res, next) : next();
+  };
+}
+
 export function createApp(ctx, featureRoutes) {
   let apiDocument;
   const routes = [
@@ -36,9 +53,7 @@ export function createApp(ctx, featureRoutes) {
   // Sign-in is by bearer token, so another site's page can embed only what is public.
   app.use(helmet({crossOriginResourcePolicy: {policy: 'cross-origin'}}));
   app.use(express.json({limit: '64kb'}));
-  for (const definition of routes) {
-    app[definition.method](definition.path, serveRoute(ctx, definition));
-  }
+  app.use(routeByFirstWord(ctx, routes));
   app.use((req, res, next) => next(notFound()));
   app.use(answerWithProblem(ctx.log));
   return app;
