@@ -4,9 +4,23 @@ import {run} from 'graphile-worker';
 
 const RESTART_WAIT = 1000;
 
-// Unbatched, a job whose result can't be saved is an unhandled rejection, which
-// ends the process. Batched, it ends only the runner.
-const preset = {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}};
+const preset = {
+  worker: {
+    // Unbatched, a job whose result can't be saved is an unhandled rejection,
+    // which ends the process. Batched, it ends only the runner.
+    completeJobBatchDelay: 0,
+    failJobBatchDelay: 0,
+    // Every new job wakes every lane. One that found nothing of its own rests a
+    // moment, or it would search the others' backlog for each booking.
+    localQueue: {
+      size: 4,
+      ttl: 5000,
+      refetchDelay: {durationMs: 100, maxAbortThreshold: Infinity},
+    },
+    // A job that arrives just as a lane goes to rest waits for the next poll.
+    pollInterval: 500,
+  },
+};
 
 // After several failed saves a runner's shutdown may never finish, so its
 // beginning is what counts.
