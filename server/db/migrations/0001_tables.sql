@@ -212,7 +212,9 @@ CREATE TABLE "hair_profiles" (
 CREATE TABLE "profile_views" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"booking_id" uuid NOT NULL,
-	"viewed_at" timestamp (3) with time zone NOT NULL
+	"number" integer NOT NULL,
+	"viewed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "profile_views_once" UNIQUE("booking_id","number")
 );
 --> statement-breakpoint
 CREATE TABLE "treatments" (
@@ -583,7 +585,6 @@ CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");
 CREATE INDEX "thread_members_inbox" ON "thread_members" USING btree ("user_id","active_at","consultation_id");--> statement-breakpoint
 CREATE INDEX "designer_profiles_waiting" ON "designer_profiles" USING btree ("submitted_at","user_id") WHERE verification_status = 'pending';--> statement-breakpoint
 CREATE INDEX "services_designer_id_index" ON "services" USING btree ("designer_id");--> statement-breakpoint
-CREATE INDEX "profile_views_booking_id_viewed_at_index" ON "profile_views" USING btree ("booking_id","viewed_at");--> statement-breakpoint
 CREATE INDEX "treatments_user_id_date_index" ON "treatments" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "treatments_record_id_index" ON "treatments" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "hair_records_customer_id_visited_at_id_index" ON "hair_records" USING btree ("customer_id","visited_at","id");--> statement-breakpoint
