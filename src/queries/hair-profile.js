@@ -15,11 +15,15 @@ async function readAllergies(
   const ownerId = selectUser(getState())?.id;
   const {data, error} = await baseQuery({url: '/me/allergies'});
   if (data) {
-    await keychain.set(ALLERGIES_ENTRY, JSON.stringify({ownerId, data}));
+    await keychain
+      .set(ALLERGIES_ENTRY, JSON.stringify({ownerId, data}))
+      .catch(() => null);
     return {data};
   }
   const kept =
-    error === OFFLINE ? JSON.parse(await keychain.get(ALLERGIES_ENTRY)) : null;
+    error === OFFLINE
+      ? JSON.parse(await keychain.get(ALLERGIES_ENTRY).catch(() => null))
+      : null;
   return kept && kept.ownerId === ownerId ? {data: kept.data} : {error};
 }
 

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
 import {colours, radii} from '../../theme/index.js';
 import {Icon} from '../Icon.jsx';
 import {Tag} from '../Tag.jsx';
@@ -20,6 +21,15 @@ export function PhotoRibbon({label}) {
   return (
     <OnPhoto side="left">
       <Tag label={label} tone="solid" bold style={styles.ribbon} />
+      <View style={styles.tail}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 8 22"
+          preserveAspectRatio="none">
+          <Path d="M0 0h8L1 11l7 11H0Z" fill={colours.brand} />
+        </Svg>
+      </View>
     </OnPhoto>
   );
 }
@@ -44,7 +54,8 @@ const styles = StyleSheet.create({
   left: {left: 0},
   right: {right: 6},
   pill: {borderRadius: radii.card},
-  ribbon: {borderTopLeftRadius: 0, borderBottomLeftRadius: 0},
+  ribbon: {borderRadius: 0},
+  tail: {position: 'absolute', top: 0, bottom: 0, right: -7, width: 8},
   disc: {
     width: 26,
     height: 26,

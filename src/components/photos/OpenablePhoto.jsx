@@ -5,11 +5,16 @@ import {Photo} from './Photo.jsx';
 import {PhotoViewer} from './PhotoViewer.jsx';
 
 // One of `urls`, which opens the viewer on all of them.
-export function OpenablePhoto({urls, index = 0, label, ...props}) {
+export function OpenablePhoto({urls, index = 0, beforeUrl, label, ...props}) {
   const {t} = useWords();
   const open = useOverlays();
+  const captionOf = url =>
+    beforeUrl && (url === beforeUrl ? t('photos.before') : t('photos.after'));
   const view = () =>
-    open(PhotoViewer, {photos: urls.map(url => ({url})), startAt: index});
+    open(PhotoViewer, {
+      photos: urls.map(url => ({url, caption: captionOf(url)})),
+      startAt: index,
+    });
   return (
     <Tap
       label={

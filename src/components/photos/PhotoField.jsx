@@ -15,6 +15,9 @@ import {usePhotoPicker} from './usePhotoPicker.js';
 
 const TILE_WIDTH = 78;
 
+const without = (entries, entry) =>
+  entries.filter(({key}) => key !== entry.key);
+
 function UploadState({entry: {problem, progress = 0}, onRetry}) {
   const {t} = useWords();
   const veil = [StyleSheet.absoluteFill, styles.veil];
@@ -45,7 +48,7 @@ function UploadState({entry: {problem, progress = 0}, onRetry}) {
   );
 }
 
-function Tile({entry, place, onRetry, onRemove}) {
+function Tile({entry, place, onRetry, onRemove, onMakeCover}) {
   const {t} = useWords();
   return (
     <View>
@@ -56,6 +59,13 @@ function Tile({entry, place, onRetry, onRemove}) {
         size="thumb">
         {entry.file && !entry.id && (
           <UploadState entry={entry} onRetry={onRetry} />
+        )}
+        {onMakeCover && entry.id && (
+          <Tap
+            label={t('photos.makeCover', {place})}
+            onPress={onMakeCover}
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </Photo>
       <IconButton
@@ -69,12 +79,14 @@ function Tile({entry, place, onRetry, onRemove}) {
 }
 
 // `borrowed` is a picture from one of `moreSources`: it takes a place without an upload.
+// A field of one swaps its photo for a new one, unless it has a `fullMessage`.
 export function PhotoField({
   form,
   name,
   label,
   hint,
   max = 1,
+  hasCover,
   fullMessage,
   moreSources,
   borrowed,
@@ -84,6 +96,7 @@ export function PhotoField({
   const {pickPhoto, upload} = usePhotoPicker();
   const entries = form.valueOf(name);
   const count = entries.length + Number(Boolean(borrowed));
+  const swaps = max === 1 && entries.length === 1 && !fullMessage;
   const failure = entries.find(({problem}) => problem)?.problem;
 
   function send({key, file}) {
@@ -102,12 +115,12 @@ export function PhotoField({
 
   function add(file) {
     const entry = {key: uuid(), file};
-    form.set(name, current => [...current, entry]);
+    form.set(name, current => (swaps ? [entry] : [...current, entry]));
     send(entry);
   }
 
   const choose = () =>
-    count < max
+    count < max || swaps
       ? pickPhoto(add, moreSources)
       : feedback.say(fullMessage ?? t('photos.full', {count: max}));
 
@@ -120,10 +133,12 @@ export function PhotoField({
             entry={entry}
             place={index + 1}
             onRetry={() => send(entry)}
-            onRemove={() =>
-              form.set(name, current =>
-                current.filter(({key}) => key !== entry.key),
-              )
+            onRemove={() => form.set(name, current => without(current, entry))}
+            onMakeCover={
+              hasCover &&
+              index > 0 &&
+              (() =>
+                form.set(name, current => [entry, ...without(current, entry)]))
             }
           />
         ))}
@@ -135,7 +150,9 @@ export function PhotoField({
           onPress={choose}
           style={styles.add}>
           <Icon name="camera-outline" size={24} colour="quiet" />
-          <Text kind="small">{`${count}/${max}`}</Text>
+          <Text kind="small">
+            {swaps ? t('common.change') : `${count}/${max}`}
+          </Text>
         </Tap>
       </Row>
       {failure && (

@@ -28,6 +28,7 @@ export function PhotoStage({photoUrls, beforePhotoUrl, ribbon}) {
           <OpenablePhoto
             urls={urls}
             index={urls.length - 1}
+            beforeUrl={beforePhotoUrl}
             label={t('photos.before')}>
             <PhotoLabel label={t('photos.before')} />
           </OpenablePhoto>
@@ -35,6 +36,7 @@ export function PhotoStage({photoUrls, beforePhotoUrl, ribbon}) {
         <OpenablePhoto
           urls={urls}
           index={shown}
+          beforeUrl={beforePhotoUrl}
           size={beforePhotoUrl ? 'grid' : 'full'}
           label={t('photos.enlarge')}>
           {ribbon && <PhotoRibbon label={ribbon} />}

@@ -20,6 +20,7 @@ export default {
   entryType: ['What was done', '어떤 시술인가요?'],
   gender: ['Gender', '성별'],
   genderHint: ['Used to recommend styles.', '스타일 추천에 쓰여요.'],
+  hideAllergies: ['Hide', '가리기'],
   history: ['Treatment history', '시술 이력'],
   historyHint: [
     'Visits booked here are added for you. Add what was done at home or elsewhere, bleach above all.',

@@ -6,7 +6,7 @@ export default {
   camera: ['Camera', '카메라'],
   deniedBody: [
     'We need it only for what you choose to add. You can allow it in your phone’s settings.',
-    '직접 고른 것만 사용해요. 휴대폰 설정에서 권한을 허용해 주세요.',
+    '직접 찍거나 고른 것만 사용해요. 휴대폰 설정에서 권한을 허용해 주세요.',
   ],
   enlarge: ['Enlarge the photo', '사진 크게 보기'],
   flip: ['Switch camera', '카메라 전환'],
@@ -24,6 +24,10 @@ export default {
   galleryEmptyHint: [
     'You can let Gyeol see more in your phone’s settings.',
     '휴대폰 설정에서 접근 범위를 넓힐 수 있어요.',
+  ],
+  makeCover: [
+    'Make photo {{place}} the cover',
+    '{{place}}번 사진을 대표 사진으로',
   ],
   next: ['Next photo', '다음 사진'],
   openSettings: ['Open settings', '설정 열기'],

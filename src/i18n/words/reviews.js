@@ -21,7 +21,7 @@ export default {
   noMatch: ['No reviews match', '조건에 맞는 리뷰가 없어요'],
   none: ['No reviews yet', '아직 리뷰가 없어요'],
   noneHint: [
-    'Only customers with a completed visit can write one.',
+    'Every review comes from a completed visit.',
     '시술을 마친 고객만 리뷰를 쓸 수 있어요.',
   ],
   noPhotos: [

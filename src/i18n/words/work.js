@@ -22,11 +22,11 @@ export default {
   ],
   orderHint: [
     'The first four show on your card in search. Tap a work to edit or move it.',
-    '앞의 네 작품이 검색 카드에 보여요. 작품을 눌러 수정하거나 순서를 바꿔요.',
+    '앞의 네 작품이 검색 카드에 보여요. 작품을 눌러 수정하거나 순서를 바꿀 수 있어요.',
   ],
   photosHint: [
-    'The first is the cover. Show only people who agreed to it.',
-    '첫 사진이 대표 사진이에요. 동의한 분의 사진만 올려 주세요.',
+    'The first is the cover: tap another to put it first. Show only people who agreed to it.',
+    '첫 사진이 대표 사진이고, 다른 사진을 누르면 바뀌어요. 동의한 분의 사진만 올려 주세요.',
   ],
   publish: ['Publish', '올리기'],
   reviewOfVisit: ['Review of this visit', '이 방문의 리뷰'],

@@ -48,6 +48,7 @@ function SharedProfile({brief, children}) {
       {children}
       {records.length > 0 && (
         <Section
+          large
           title={
             brief.recordsShared
               ? t('appointment.pastRecords')
@@ -64,7 +65,7 @@ function SharedProfile({brief, children}) {
                 ])}
                 isLast={index === records.length - 1}>
                 <Stack>
-                  <Text kind="strong">{namesOf(record.services)}</Text>
+                  <Text kind="name">{namesOf(record.services)}</Text>
                   <PhotoStrip urls={record.photoUrls} width={60} />
                   <RecordDetails record={record} />
                 </Stack>

@@ -16,7 +16,7 @@ import {placeOf} from '../../i18n/phrases.js';
 import {linkTo} from '../../navigation/links.js';
 import {useDesignerQuery} from '../../queries/designers.js';
 import {ProfileTabs} from './ProfileTabs.jsx';
-import {useBook} from './useBook.js';
+import {useBook} from '../../components/works/useBook.js';
 
 function Actions({designer}) {
   const {language} = useWords();

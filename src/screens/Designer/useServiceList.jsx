@@ -5,7 +5,7 @@ import {useAccount} from '../../hooks/useAccount.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 import {useDesignerQuery} from '../../queries/designers.js';
-import {useBook} from './useBook.js';
+import {useBook} from '../../components/works/useBook.js';
 
 function BookableService({item: service}) {
   const book = useBook(service.designerId);

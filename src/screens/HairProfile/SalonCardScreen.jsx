@@ -2,6 +2,7 @@ import {TREATMENT_TYPES, lastDates} from '@gyeol/domain/hair-profile';
 import {useState} from 'react';
 import {Banner} from '../../components/Banner.jsx';
 import {Button} from '../../components/controls/Button.jsx';
+import {Link} from '../../components/controls/Link.jsx';
 import {formulaTables} from '../../components/hair/formula-words.js';
 import {FormulaCard} from '../../components/hair/RecordDetails.jsx';
 import {Body} from '../../components/layout/Body.jsx';
@@ -27,9 +28,16 @@ function AllergyReveal() {
         <Banner
           tone="caution"
           icon="alert-circle"
-          title={t('hair.allergyNote')}
-          onPress={() => setIsShown(false)}>
+          title={t('hair.allergyNote')}>
           <Text kind="title">{text ?? t('hair.notGiven')}</Text>
+          <Row>
+            <Link
+              colour="caution"
+              icon="eye-off-outline"
+              label={t('hair.hideAllergies')}
+              onPress={() => setIsShown(false)}
+            />
+          </Row>
         </Banner>
       )}
     </Loaded>
@@ -62,11 +70,19 @@ function LatestFormulas() {
     ));
 }
 
-export function SalonCardScreen() {
+export function SalonCardScreen({navigation}) {
   const {t, format} = useWords();
   const now = useNow();
   return (
-    <Screen title={t('myStyle.showInSalon')}>
+    <Screen
+      title={t('myStyle.showInSalon')}
+      actions={
+        <Link
+          inHeader
+          label={t('hair.profile')}
+          onPress={() => navigation.navigate('HairProfile')}
+        />
+      }>
       <Loaded query={useHairProfile()} skeleton="paragraphs">
         {profile => {
           const latest = lastDates(profile.treatments);

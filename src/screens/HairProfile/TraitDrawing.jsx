@@ -11,9 +11,16 @@ function Mirrored(props) {
   );
 }
 
-// A head and shoulders from the front, with hair down to `end`.
-function Portrait({end, colour}) {
+// A head and shoulders. The hair hangs to `end`, stands `body` out from the
+// face, and leaves `parting` of the scalp bare on each side.
+function Portrait({end = 43, body = 5, parting = 0, colour}) {
   const skin = {fill: colours.white, stroke: colour};
+  const [side, top] = [23 - body, 8 - body / 2];
+  const hair = [
+    `M${32 - parting} ${top}C${side + 5} ${top} ${side} 12 ${side} 22`,
+    `L${side - body / 5} ${end - 2}Q${side} ${end + 1} 23.5 ${end}`,
+    `L23 21Q${30 - parting} 18 ${32 - parting} 13Z`,
+  ];
   return (
     <>
       <Path d={`M22 18h20V${Math.min(end, 46) - 1}H22Z`} fill={colour} />
@@ -21,37 +28,9 @@ function Portrait({end, colour}) {
         d="M7 62v-6c0-6 4-8 9-9.5S28 44 28 40v-8h8v8c0 4 7 5 12 6.5S57 50 57 56v6"
         {...skin}
       />
-      <Ellipse cx={32} cy={22} rx={10} ry={13} {...skin} />
-      <Mirrored
-        d={`M32 4C22 4 18 11 18 21L17 ${end - 2}q3 3 7 2L23 21c4-1 8-4 9-8Z`}
-        fill={colour}
-        stroke={colour}
-      />
+      <Ellipse cx={32} cy={21.5} rx={10} ry={14} {...skin} />
+      <Mirrored d={hair.join('')} fill={colour} stroke={colour} />
       <Mirrored d="M26.5 24q1.5 1.5 3 0M30 30l2 .6" stroke={colour} />
-    </>
-  );
-}
-
-// A head from above, with `count` strands on each side of its parting.
-function Parting({count, gap, colour}) {
-  const strands = Array.from({length: count}, (_, index) => {
-    const angle = (Math.PI * (index + 1)) / (count + 1);
-    const root = 31 - 23 * Math.cos(angle);
-    const [x, y] = [32 - 23 * Math.sin(angle), 34 - 26 * Math.cos(angle)];
-    return `M${32 - gap} ${root}Q${(32 + x) / 2 - 2} ${root - 2} ${x} ${y}`;
-  });
-  return (
-    <>
-      <Mirrored d="M32 3l-4 6M9 29c-5-1-5 10 0 9" stroke={colour} />
-      <Ellipse
-        cx={32}
-        cy={34}
-        rx={23}
-        ry={26}
-        fill={colours.white}
-        stroke={colour}
-      />
-      <Mirrored d={strands.join('')} stroke={colour} strokeWidth={2} />
     </>
   );
 }
@@ -68,7 +47,7 @@ function Strands({shape = 'q5 24 0 48', width = 2.2, colour}) {
 
 const SHAPES = {
   length: Portrait,
-  volume: Parting,
+  volume: Portrait,
   thickness: Strands,
   curl: Strands,
 };
@@ -76,9 +55,9 @@ const SHAPES = {
 const MEASURES = {
   length: {short: {end: 28}, medium: {end: 43}, long: {end: 60}},
   volume: {
-    low: {count: 5, gap: 5},
-    normal: {count: 11, gap: 3},
-    high: {count: 24, gap: 1.5},
+    low: {body: 2, parting: 2.4},
+    normal: {body: 6, parting: 1.1},
+    high: {body: 12},
   },
   thickness: {fine: {width: 0.8}, medium: {width: 2.4}, coarse: {width: 5}},
   curl: {
@@ -92,7 +71,7 @@ const MEASURES = {
 export function TraitDrawing({trait, value, isOn}) {
   const Shape = SHAPES[trait];
   return (
-    <Svg width={56} height={56} viewBox="0 0 64 64">
+    <Svg width={60} height={60} viewBox="0 0 64 64">
       <G
         fill="none"
         strokeWidth={1.2}

@@ -19,12 +19,13 @@ import {
 } from '../../queries/designers.js';
 
 function ProfileForm({profile}) {
-  const {t} = useWords();
+  const {t, format} = useWords();
   const finish = useSavedAndBack();
   const [editProfile] = useEditProfileMutation();
   const form = useForm({
     initial: {
       ...salonOf(profile),
+      phone: format.phone(profile.phone),
       bio: profile.bio,
       photoId: entriesOf([profile.photoUrl]),
     },

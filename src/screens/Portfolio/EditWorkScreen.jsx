@@ -49,6 +49,7 @@ function WorkForm({work, menu}) {
         form={form}
         name="photoIds"
         max={MOST_WORK_PHOTOS}
+        hasCover
         label={t('photos.photos')}
         hint={t('work.photosHint')}
       />

@@ -25,6 +25,7 @@ export function OwnWorks({adding}) {
   const open = useOverlays();
   const navigation = useNavigation();
   const query = useOwnWorksInfiniteQuery();
+  const works = itemsOf(query.data) ?? [];
   const [moveWork] = useMoveWorkMutation();
   const [deleteWork] = useDeleteWorkMutation();
 
@@ -38,7 +39,6 @@ export function OwnWorks({adding}) {
     });
 
   function movesOf(id) {
-    const works = itemsOf(query.data);
     const isLast = works.at(-1).id === id && !query.hasNextPage;
     return [
       ...(works[0].id === id ? [] : ['first', 'earlier']),
@@ -79,7 +79,7 @@ export function OwnWorks({adding}) {
       {...WORK_GRID}
       query={query}
       itemProps={{onPress: manage}}
-      header={<Hint text={t('work.orderHint')} />}
+      header={works.length > 0 && <Hint text={t('work.orderHint')} />}
       empty={
         <EmptyState
           icon="images-outline"

@@ -7,11 +7,12 @@ import {Body} from '../../components/layout/Body.jsx';
 import {Footer} from '../../components/layout/Footer.jsx';
 import {useNow} from '../../hooks/useNow.js';
 import {useWords} from '../../hooks/useWords.js';
+import {dotted} from '../../i18n/phrases.js';
 
 export function DesignersRecord({record, children}) {
   const {t, format} = useWords();
   const navigation = useNavigation();
-  const {id, publication, customerName: name} = record;
+  const {id, dueOn, publication, customerName: name} = record;
   const isOpen = mayAddDetails(record, useNow());
   const mayAsk = record.mayAskToPublish && !publication;
   const hasPhotos = record.photoUrls.length > 0;
@@ -19,6 +20,15 @@ export function DesignersRecord({record, children}) {
     <>
       <Body gap={16}>
         {children}
+        {dueOn && (
+          <Hint
+            icon="calendar-outline"
+            text={dotted([
+              t('record.due', {date: format.shortDate(dueOn)}),
+              t('record.weeksAfter', {count: record.nextVisitWeeks}),
+            ])}
+          />
+        )}
         {publication && (
           <Banner
             tone="quiet"

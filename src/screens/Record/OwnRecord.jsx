@@ -77,6 +77,9 @@ export function OwnRecord({record, children}) {
           />
         )}
         <Outcome record={record} />
+        {designerId && (
+          <ReviewButton bookingId={record.bookingId} review={record.review} />
+        )}
         <Section
           title={ownTitle}
           note={t('record.ownPartNote')}
@@ -87,9 +90,6 @@ export function OwnRecord({record, children}) {
           {ownNote ? <Text>{ownNote}</Text> : null}
           <PhotoStrip urls={ownPhotoUrls} />
         </Section>
-        {designerId && (
-          <ReviewButton bookingId={record.bookingId} review={record.review} />
-        )}
         <Banner icon="lock-closed" text={t('record.private')} />
       </Body>
       {designerId && (

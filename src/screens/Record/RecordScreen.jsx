@@ -31,7 +31,11 @@ function Visit({record}) {
       {urls.length > 0 && (
         <Columns count={Math.max(PHOTOS_A_ROW, urls.length)}>
           {urls.map((url, index) => (
-            <OpenablePhoto key={url} urls={urls} index={index}>
+            <OpenablePhoto
+              key={url}
+              urls={urls}
+              index={index}
+              beforeUrl={beforePhotoUrl}>
               {url === beforePhotoUrl && (
                 <PhotoLabel label={t('photos.before')} />
               )}

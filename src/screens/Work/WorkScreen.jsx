@@ -15,9 +15,9 @@ import {useAccount} from '../../hooks/useAccount.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 import {useWorkQuery} from '../../queries/portfolio.js';
-import {useBook} from '../Designer/useBook.js';
+import {useBook} from '../../components/works/useBook.js';
 
-// The header may cut a longer title short, so the page repeats it.
+// The header may cut a longer title short, so that goes under the photos.
 const SHORT_TITLE = 14;
 
 function Actions({work: {id, title, imageUrl, designerId}}) {
@@ -70,16 +70,16 @@ function WorkFooter({work: {id, designerId, service, isVerified}}) {
 export function WorkScreen({route: {params}}) {
   const query = useWorkQuery({id: params.id});
   const work = shownDataOf(query);
+  const isTitleLong = work?.title.length > SHORT_TITLE;
   return (
-    <Screen title={work?.title} actions={work && <Actions work={work} />}>
+    <Screen
+      title={isTitleLong ? work.designer.displayName : work?.title}
+      actions={work && <Actions work={work} />}>
       <Loaded query={query} skeleton="page">
         {() => (
           <>
             <Body gap={12}>
-              <WorkShowcase
-                work={work}
-                hasTitle={work.title.length > SHORT_TITLE}
-              />
+              <WorkShowcase work={work} hasTitle={isTitleLong} />
               <DesignerLink designer={work.designer} />
               {work.review && <VisitReview review={work.review} />}
             </Body>
