@@ -49,10 +49,15 @@ test('the picker explains a denied permission, retries a lost upload and refuses
   await phone.sees(/JPEG, PNG/);
   await expect(phone.control('Retry the upload')).toHaveCount(0);
   await phone.tap('Remove photo 2');
+  const upload = page.waitForResponse('**/media');
   await phone.addPhoto('Photos', 'HEIC portrait');
+  const heic = await (await upload).json();
   await phone.addPhoto('Before (optional)', 'Long hair');
-  await phone.tap('Add a photo: Before (optional)');
-  await phone.sees('There is room for one photo');
+  await phone.addPhoto('Before (optional)', 'Short hair');
+  await expect(phone.within('group', 'Before').control(/^Remove/)).toHaveCount(
+    1,
+  );
+  await phone.tap('Make photo 2 the cover');
   await phone.tap('Publish');
   await phone.sees('Saved');
 
@@ -61,6 +66,7 @@ test('the picker explains a denied permission, retries a lost upload and refuses
   } = await designer.get('/me/works');
   const work = await designer.get(`/works/${id}`);
   expect(work.photoUrls).toHaveLength(2);
+  expect(work.photoUrls[0]).toContain(heic.id);
   expect(work.beforePhotoUrl).toBeTruthy();
 });
 

@@ -14,7 +14,7 @@ export function MatchingTraits({title, tags}) {
   return (
     tags.length > 0 && (
       <Section title={title}>
-        <Row wrap>
+        <Row wrap gap={6} rowGap={6}>
           {tags.map(tag => (
             <Chip
               key={tag}

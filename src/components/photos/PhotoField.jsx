@@ -126,7 +126,7 @@ export function PhotoField({
 
   return (
     <Field form={form} name={name} label={label} hint={hint}>
-      <Row wrap role="group" aria-label={label} style={styles.tiles}>
+      <Row wrap role="group" aria-label={label} rowGap={8}>
         {entries.map((entry, index) => (
           <Tile
             key={entry.key}
@@ -165,7 +165,6 @@ export function PhotoField({
 }
 
 const styles = StyleSheet.create({
-  tiles: {rowGap: 8},
   veil: {alignItems: 'center', paddingTop: 20, backgroundColor: colours.scrim},
   add: {
     width: TILE_WIDTH,

@@ -10,13 +10,13 @@ import {ShareButton} from '../../components/ShareButton.jsx';
 import {Loaded, shownDataOf} from '../../components/states/Loaded.jsx';
 import {useBlockOption} from '../../components/trust/useBlockOption.js';
 import {useReportOption} from '../../components/trust/useReportOption.js';
+import {useBook} from '../../components/works/useBook.js';
 import {useAccount} from '../../hooks/useAccount.js';
 import {useWords} from '../../hooks/useWords.js';
 import {placeOf} from '../../i18n/phrases.js';
 import {linkTo} from '../../navigation/links.js';
 import {useDesignerQuery} from '../../queries/designers.js';
 import {ProfileTabs} from './ProfileTabs.jsx';
-import {useBook} from '../../components/works/useBook.js';
 
 function Actions({designer}) {
   const {language} = useWords();

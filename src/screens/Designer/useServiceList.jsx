@@ -1,11 +1,11 @@
 import {Banner} from '../../components/Banner.jsx';
 import {ServiceLine} from '../../components/designers/ServiceLine.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
+import {useBook} from '../../components/works/useBook.js';
 import {useAccount} from '../../hooks/useAccount.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 import {useDesignerQuery} from '../../queries/designers.js';
-import {useBook} from '../../components/works/useBook.js';
 
 function BookableService({item: service}) {
   const book = useBook(service.designerId);

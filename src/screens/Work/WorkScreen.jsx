@@ -9,13 +9,13 @@ import {MoreButton} from '../../components/overlays/MoreButton.jsx';
 import {Loaded, shownDataOf} from '../../components/states/Loaded.jsx';
 import {SaveLookButton} from '../../components/styles/SaveLookButton.jsx';
 import {useReportOption} from '../../components/trust/useReportOption.js';
+import {useBook} from '../../components/works/useBook.js';
 import {VisitReview} from '../../components/works/VisitReview.jsx';
 import {WorkShowcase} from '../../components/works/WorkShowcase.jsx';
 import {useAccount} from '../../hooks/useAccount.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 import {useWorkQuery} from '../../queries/portfolio.js';
-import {useBook} from '../../components/works/useBook.js';
 
 // The header may cut a longer title short, so that goes under the photos.
 const SHORT_TITLE = 14;
