@@ -18,6 +18,14 @@ async function checkAllergyKeys({db, settings}) {
   }
 }
 
+// Under another encoding, the keyword index would cut Korean into bytes and miss it.
+async function checkEncoding({db}) {
+  const {rows} = await db.execute('show server_encoding');
+  if (rows[0].server_encoding !== 'UTF8') {
+    throw new SetupError('DATABASE_URL must name a UTF-8 database');
+  }
+}
+
 async function checkFiles({files, settings}) {
   const key = `start-up-${randomUUID()}`;
   try {
@@ -31,6 +39,7 @@ async function checkFiles({files, settings}) {
 }
 
 export async function checkReadiness(resources) {
+  await checkEncoding(resources);
   if (!(await isMigrated(resources.db))) {
     throw new SetupError(
       'The database is behind this release. Run: npm run operate --workspace server -- migrate',

@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {worldForFile} from '../support/world-for-file.js';
+
+const world = await worldForFile();
+
+const SALON = '푸른숲 Minami 𠮷野 7';
+const FINDING = [
+  '숲',
+  '른숲',
+  '푸른숲',
+  'm',
+  'mi',
+  'min',
+  'minami',
+  '𠮷',
+  '𠮷野',
+  '7',
+  '숲 mina 커트',
+];
+const MISSING = ['숲푸', 'inami', 'minim', '숲 펌'];
+
+async function assertFound(count) {
+  for (const q of [...FINDING, ...MISSING]) {
+    const {total} = await world.stranger.get(
+      `/designers?${new URLSearchParams({q})}`,
+    );
+    assert.equal(total, FINDING.includes(q) ? count : 0, q);
+  }
+}
+
+const openSalon = () => world.make.designer({profile: {salonName: SALON}});
+
+// Rare words go through the keyword index, and common ones do not.
+test('a word finds the same salons whether few or many have it', async () => {
+  await world.make.designer();
+  await openSalon();
+  await assertFound(1);
+
+  await Promise.all(Array.from({length: 5}, openSalon));
+  await assertFound(6);
+});
