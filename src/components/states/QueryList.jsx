@@ -1,4 +1,5 @@
-import {useEffect, useMemo} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef, useEffect, useMemo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useBusy} from '../../hooks/useBusy.js';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus.js';
@@ -30,8 +31,12 @@ export function QueryList({
   header,
   empty,
   skeleton,
+  ref,
   ...props
 }) {
+  const ownRef = useRef(null);
+  const list = ref ?? ownRef;
+  useScrollToTop(list);
   const {error, isFetching, hasNextPage, fetchNextPage, refetch} = query;
   const data = shownDataOf(query);
   const rows = useRows(data, columns);
@@ -59,6 +64,7 @@ export function QueryList({
 
   return (
     <FlatList
+      ref={list}
       data={rows}
       renderItem={renderRow}
       keyExtractor={([first]) => first.id}

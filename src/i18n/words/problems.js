@@ -95,7 +95,7 @@ export default {
   ],
   offline: [
     'We can’t reach Gyeol. Check your connection.',
-    '결에 연결할 수 없어요. 인터넷 연결을 확인해 주세요.',
+    '서버에 연결할 수 없어요. 인터넷을 확인해 주세요.',
   ],
   own_content: ['You can’t report your own post.', '내 글은 신고할 수 없어요.'],
   photo_damaged: [
@@ -151,7 +151,10 @@ export default {
     'A review can be edited only for 30 days.',
     '리뷰는 30일 안에만 수정할 수 있어요.',
   ],
-  schedule_collision: ['This collides with bookings.', '이미 잡힌 예약과 겹쳐요.'],
+  schedule_collision: [
+    'This collides with bookings.',
+    '이미 잡힌 예약과 겹쳐요.',
+  ],
   server_error: [
     'Something went wrong on our side. Please try again.',
     '문제가 생겼어요. 다시 시도해 주세요.',
