@@ -29,9 +29,16 @@ export const {
     adviceList: build.infiniteQuery(pages('/advice', 'Consultation')),
     advice: build.query(read('/advice/:id', 'Consultation')),
     ask: build.mutation(write('POST /consultations', 'Consultation')),
-    markThreadRead: build.mutation(
-      write('POST /consultations/:id/read', UNREAD),
-    ),
+    markThreadRead: build.mutation({
+      ...write('POST /consultations/:id/read', UNREAD),
+      onQueryStarted({id}, {dispatch}) {
+        dispatch(
+          api.util.updateQueryData('thread', {id}, thread => {
+            thread.isUnread = false;
+          }),
+        );
+      },
+    }),
     closeThread: build.mutation(
       write('POST /consultations/:id/close', 'Consultation'),
     ),

@@ -12,9 +12,10 @@ test('a customer’s consultations', async ({world, openPhone, locale}) => {
   await phone.sees('Would this wave hold?');
   await capture(phone, 'consult-mine');
   await openCard(phone, 'Would this wave hold?');
-  await capture(phone, 'consult-thread');
-  await phone.text('I will test a strand').scrollIntoViewIfNeeded();
   await capture(phone, 'consult-thread-end');
+  await tap(t('common.back'));
+  await openCard(phone, 'Would this wave hold?');
+  await capture(phone, 'consult-thread');
   await menuOf('Seoyeon');
   await tap(t('trust.report'));
   await tap(t('trust.sendReport'));

@@ -8,7 +8,7 @@ export default {
   blocked: ['Blocked people', '차단한 사람'],
   byEmail: ['Also by email', '메일로도 받기'],
   byEmailNote: [
-    'Email is how we reach you while the app is closed.',
+    'How we reach you while the app is closed.',
     '앱이 꺼져 있을 때는 메일로만 알려 드려요.',
   ],
   delete: ['Delete my data', '내 데이터 삭제'],
@@ -50,7 +50,7 @@ export default {
   ],
   notifications: ['Notifications', '알림'],
   notificationsNote: [
-    'What you switch off sends no alert or email, and still reaches your inbox.',
+    'What you switch off still reaches your inbox, quietly.',
     '끈 항목은 팝업과 메일 없이 알림함에만 쌓여요.',
   ],
   privacy: ['Privacy', '개인정보'],
@@ -68,7 +68,7 @@ export default {
   subject: ['Subject', '제목'],
   suspended: ['Your account is suspended', '계정 이용이 정지됐어요'],
   suspendedText: [
-    'If you think we were wrong, tell us under Contact Us.',
+    'If you think we were wrong, write to us.',
     '이의가 있으면 문의하기로 알려 주세요.',
   ],
   ticketSent: [

@@ -149,9 +149,13 @@ export default {
   service: ['Service', '시술 메뉴'],
   suggest: ['Suggest a booking', '예약 제안'],
   suggested: ['Suggested booking', '예약 제안'],
+  suggestNote: [
+    'A service, your price and up to three free times.',
+    '시술과 가격, 가능한 시간을 3개까지 보낼 수 있어요.',
+  ],
   thisDesigner: ['this designer', '선택한 디자이너'],
   timeGone: ['no longer free', '마감'],
-  times: ['Up to three times', '제안할 시간 (최대 3개)'],
+  times: ['Times to suggest', '제안할 시간'],
   timesGone: [
     'These times have gone. Reply to ask for others.',
     '제안된 시간이 모두 마감됐어요. 답장으로 다른 시간을 물어보세요.',

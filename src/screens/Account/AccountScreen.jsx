@@ -1,4 +1,5 @@
 import {regionName} from '@gyeol/domain/regions';
+import {Path, Svg} from 'react-native-svg';
 import {MenuRow} from '../../components/controls/MenuRow.jsx';
 import {Body} from '../../components/layout/Body.jsx';
 import {Row} from '../../components/layout/Row.jsx';
@@ -12,6 +13,8 @@ import {useAccount} from '../../hooks/useAccount.js';
 import {useWords} from '../../hooks/useWords.js';
 import {LEGAL_PAGES} from '../../i18n/legal/index.js';
 import {dotted} from '../../i18n/phrases.js';
+import {colours} from '../../theme/index.js';
+import {MARK_PATH} from '../../theme/mark.js';
 import {MenuGroup, SignOutRow} from './MenuGroup.jsx';
 
 const SETTINGS = ['Settings', 'settings-outline'];
@@ -40,7 +43,7 @@ function MemberCard() {
   return (
     <Wash tone="brand">
       <Row gap={14}>
-        <Photo url={photoUrl} icon="person-outline" width={60} size="thumb" />
+        {photoUrl && <Photo url={photoUrl} width={60} size="thumb" />}
         <Stack grow gap={2}>
           <Text kind="title" colour="white">
             {displayName}
@@ -55,6 +58,11 @@ function MemberCard() {
             {email}
           </Text>
         </Stack>
+        {!photoUrl && (
+          <Svg width={52} height={52} viewBox="0 0 32 32" aria-hidden>
+            <Path d={MARK_PATH} fill={colours.brandBar} />
+          </Svg>
+        )}
       </Row>
     </Wash>
   );

@@ -28,10 +28,7 @@ function CatalogueTile({item: style}) {
           )}
         </Photo>
         <Stack gap={0}>
-          <Text
-            kind="strong"
-            colour={style.retiredAt ? 'quiet' : 'ink'}
-            lines={2}>
+          <Text kind="smallStrong" colour={style.retiredAt ? 'quiet' : 'ink'}>
             {titleOf(style, language)}
           </Text>
           <Text kind="small" lines={2}>

@@ -64,6 +64,7 @@ function Composer({thread}) {
       )}
       <Toggle
         label={t('consult.suggest')}
+        note={t('consult.suggestNote')}
         isOn={isSuggesting}
         onChange={setIsSuggesting}
       />

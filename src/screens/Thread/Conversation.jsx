@@ -10,7 +10,7 @@ import {useWords} from '../../hooks/useWords.js';
 import {AnswerTabs, useChosenAnswer} from './AnswerTabs.jsx';
 import {Exchange} from './Exchange.jsx';
 import {Question} from './Question.jsx';
-import {ReplyBar} from './ReplyBar.jsx';
+import {ReplyBar, useDraft} from './ReplyBar.jsx';
 
 // It opens at the question, unless there is something unread further down, and
 // follows what arrives afterwards.
@@ -39,6 +39,7 @@ export function Conversation({thread}) {
   const {id, answers, standing} = thread;
   const choice = useChosenAnswer(answers);
   const {answer} = choice;
+  const drafting = useDraft(answer?.id);
   const following = useFollowing(answer, thread.isUnread);
   const hasBlockedDesigner = useHasBlocked(answer?.designerId);
   const isCustomer = standing === 'customer';
@@ -80,6 +81,7 @@ export function Conversation({thread}) {
       )}
       {!stop && answer && (
         <ReplyBar
+          {...drafting}
           answerId={answer.id}
           name={isCustomer ? answer.designer.displayName : thread.customerName}
         />

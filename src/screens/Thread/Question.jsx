@@ -1,16 +1,17 @@
 import {photoIdOf} from '@gyeol/domain/photos';
 import {regionName} from '@gyeol/domain/regions';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Hint} from '../../components/Hint.jsx';
+import {Icon} from '../../components/Icon.jsx';
 import {Card} from '../../components/layout/Card.jsx';
 import {Row} from '../../components/layout/Row.jsx';
-import {PhotoMark} from '../../components/photos/OnPhoto.jsx';
 import {OpenablePhoto} from '../../components/photos/OpenablePhoto.jsx';
 import {Text} from '../../components/Text.jsx';
 import {audienceText} from '../../components/ThreadStatusTag.jsx';
 import {useNow} from '../../hooks/useNow.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
+import {colours, radii} from '../../theme/index.js';
 
 export function Question({thread}) {
   const {t, format, language} = useWords();
@@ -41,7 +42,11 @@ export function Question({thread}) {
                 width={56}
                 size="thumb"
                 label={isReference ? t('consult.reference') : undefined}>
-                {isReference && <PhotoMark icon="lock-closed" />}
+                {isReference && (
+                  <View style={styles.lock}>
+                    <Icon name="lock-closed" size={11} />
+                  </View>
+                )}
               </OpenablePhoto>
             );
           })}
@@ -65,4 +70,15 @@ export function Question({thread}) {
   );
 }
 
-const styles = StyleSheet.create({note: {flexGrow: 1, flexBasis: 120}});
+const styles = StyleSheet.create({
+  note: {flexGrow: 1, flexBasis: 120},
+  // Smaller than the usual mark, which would cover the face on a thumbnail.
+  lock: {
+    position: 'absolute',
+    right: 2,
+    bottom: 2,
+    padding: 4,
+    borderRadius: radii.round,
+    backgroundColor: colours.white,
+  },
+});

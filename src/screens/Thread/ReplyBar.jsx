@@ -18,27 +18,32 @@ import {
   textStyles,
 } from '../../theme/index.js';
 
-const TALLEST = 120;
 const BLANK = {text: ''};
 
 const isWritten = ({text}) => text.trim() !== '';
 
-// Each exchange keeps its own draft.
-export function ReplyBar({answerId, name}) {
+// Each exchange keeps its own draft, also while another one is showing.
+export function useDraft(answerId) {
+  const [drafts, setDrafts] = useState({});
+  useLeaveGuard(Object.values(drafts).some(isWritten));
+  const draft = drafts[answerId] ?? BLANK;
+  return {
+    draft,
+    // The id stays with the text, so sending it again after a failure cannot double it.
+    write: text => setDrafts({...drafts, [answerId]: {text, id: uuid()}}),
+    clearIfUnchanged: () =>
+      setDrafts(current =>
+        current[answerId] === draft ? {...current, [answerId]: BLANK} : current,
+      ),
+  };
+}
+
+export function ReplyBar({answerId, name, draft, write, clearIfUnchanged}) {
   const {t} = useWords();
   const feedback = useFeedback();
   const isOffline = useIsOffline();
   const [sendMessage] = useSendMessageMutation();
-  // The id stays with the text, so sending it again after a failure cannot double it.
-  const [drafts, setDrafts] = useState({});
-  const [contentHeight, setContentHeight] = useState(0);
-  const draft = drafts[answerId] ?? BLANK;
   const hasText = isWritten(draft);
-  useLeaveGuard(Object.values(drafts).some(isWritten));
-  const minHeight = Math.min(
-    TALLEST,
-    Math.max(TOUCH_TARGET, hasText ? contentHeight : 0),
-  );
 
   const [send, isSending] = useBusy(async () => {
     const {problem} = MESSAGE.read(draft.text);
@@ -46,9 +51,7 @@ export function ReplyBar({answerId, name}) {
       return feedback.say(t(`fields.${problem.code}`, {max: problem.max}));
     }
     await sendMessage({...draft, answerId}).unwrap();
-    setDrafts(current =>
-      current[answerId] === draft ? {...current, [answerId]: BLANK} : current,
-    );
+    clearIfUnchanged();
   });
 
   const label = t('consult.replyTo', {name});
@@ -59,15 +62,9 @@ export function ReplyBar({answerId, name}) {
         placeholder={label}
         placeholderTextColor={colours.quiet}
         multiline
-        rows={1}
         value={draft.text}
-        onChangeText={text =>
-          setDrafts({...drafts, [answerId]: {text, id: uuid()}})
-        }
-        onContentSizeChange={({nativeEvent}) =>
-          setContentHeight(nativeEvent.contentSize.height)
-        }
-        style={[textStyles.lead, styles.input, {minHeight}]}
+        onChangeText={write}
+        style={[textStyles.lead, styles.input]}
       />
       <IconButton
         icon="arrow-up-circle"
@@ -91,7 +88,8 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
-    maxHeight: TALLEST,
+    minHeight: TOUCH_TARGET,
+    maxHeight: 120,
     paddingHorizontal: 12,
     paddingVertical: 10,
     borderRadius: radii.control,

@@ -12,6 +12,7 @@ import {Field} from '../../components/forms/Field.jsx';
 import {TextField} from '../../components/forms/TextField.jsx';
 import {Row} from '../../components/layout/Row.jsx';
 import {Waiting} from '../../components/states/Loaded.jsx';
+import {Text} from '../../components/Text.jsx';
 import {useAccount} from '../../hooks/useAccount.js';
 import {useFeedback} from '../../hooks/useFeedback.js';
 import {mustBe} from '../../hooks/useForm.js';
@@ -71,15 +72,20 @@ export function SuggestionFields({form}) {
         options={menu.map(({id}) => id)}
         labelOf={id => serviceOf(id).name}
         onChange={chooseService}
+        scrolls
       />
       {serviceId && (
         <>
           <TextField form={form} name="price" label={t('console.price')} />
+          <TimePicker query={query} chosen={times} onPick={toggleTime} />
           <Field
             form={form}
             name="times"
             label={t('consult.times')}
-            hint={t('consult.timesHint')}>
+            hint={t('consult.timesHint')}
+            end={
+              <Text kind="small">{`${times.length}/${MOST_SUGGESTED_TIMES}`}</Text>
+            }>
             <Row wrap>
               {times.map(time => (
                 <Chip
@@ -96,7 +102,6 @@ export function SuggestionFields({form}) {
               ))}
             </Row>
           </Field>
-          <TimePicker query={query} chosen={times} onPick={toggleTime} />
         </>
       )}
     </>
