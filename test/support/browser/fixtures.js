@@ -2,6 +2,7 @@ import {test as base, expect} from '@playwright/test';
 import {preview} from 'vite';
 import {viteConfig} from '../../../dev/browser/vite-config.js';
 import {createMovableClock} from '../../../dev/server/movable-clock.js';
+import {updateAccount} from '../../../server/features/accounts/account.js';
 import {createClient} from '../client.js';
 import {WORLD_START, startWorld} from '../world.js';
 import {phoneOn} from './phone.js';
@@ -45,6 +46,10 @@ export const test = base.extend({
     const faults = [];
 
     await use(async (person, path = '/', contextOptions) => {
+      // An account's language beats the phone's.
+      if (person && locale === 'ko') {
+        await updateAccount(world.ctx.db, person.id, {language: locale});
+      }
       const session =
         person &&
         JSON.stringify({token: person.token, user: await person.get('/me')});
