@@ -13,7 +13,7 @@ import {Stack} from '../layout/Stack.jsx';
 import {Photo} from '../photos/Photo.jsx';
 import {Text} from '../Text.jsx';
 import {StatusTag} from './StatusTag.jsx';
-import {visitDayText} from './visit-day.js';
+import {lengthText, visitDayText} from './visit-text.js';
 
 function Countdown({startsAt}) {
   const {t, format} = useWords();
@@ -35,7 +35,10 @@ export function BookingCard({item: booking, children}) {
   const navigation = useNavigation();
   const now = useNow();
   const isCustomer = useAccount().role === 'customer';
-  const {id, designer, look, services, startsAt, endsAt} = booking;
+  const {id, designer, look, services, startsAt} = booking;
+  const when = isLive(booking)
+    ? format.dayTime(startsAt)
+    : visitDayText(format, startsAt, now);
   const who = isCustomer
     ? [designerNameOr(t, designer?.displayName), booking.salonName]
     : [booking.customerName, visitText(t, booking.visitNumber)];
@@ -53,19 +56,16 @@ export function BookingCard({item: booking, children}) {
               {isLive(booking) && <Countdown startsAt={startsAt} />}
             </Row>
             <Stack gap={2}>
-              <Text kind="name">
-                {dotted([
-                  visitDayText(format, startsAt, now),
-                  isCustomer
-                    ? format.time(startsAt)
-                    : format.timeRange(startsAt, endsAt),
-                ])}
-              </Text>
+              <Text kind="name">{when}</Text>
               <Text kind="label" lines={2}>
                 {dotted(who)}
               </Text>
               <Text colour="quiet" lines={2}>
-                {dotted([namesOf(services), format.won(booking.total)])}
+                {dotted([
+                  namesOf(services),
+                  !isCustomer && lengthText(format, services),
+                  format.won(booking.total),
+                ])}
               </Text>
             </Stack>
           </Stack>

@@ -1,5 +1,5 @@
 export default {
-  answerBy: ['You’ll hear by {{when}}', '{{when}}까지 답을 받아요'],
+  answerBy: ['You’ll hear by {{when}}', '{{when}}까지 알려 드려요'],
   call: ['Call', '전화'],
   callSalon: ['Call the salon', '살롱에 전화'],
   cancel: ['Cancel', '예약 취소'],

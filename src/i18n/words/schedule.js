@@ -63,7 +63,7 @@ export default {
       one: '{{count}} request · lapses in {{span}}',
       other: '{{count}} requests · first lapses in {{span}}',
     },
-    '예약 요청 {{count}}건 · {{span}} 후 첫 마감',
+    '요청 {{count}}건 · {{span}} 안에 답해 주세요',
   ],
   saveHours: ['Save hours', '영업시간 저장'],
   stillBooked: ['These bookings still stand.', '아래 예약은 그대로예요.'],
@@ -72,7 +72,7 @@ export default {
   kinds: {
     walk_in: ['Walk-in', '현장 고객'],
     phone_booking: ['Phone booking', '전화 예약'],
-    personal: ['Private', '개인 일정'],
+    personal: ['Private', '개인'],
     day_off: ['Day off', '휴무'],
   },
   weekdays: {

@@ -12,7 +12,10 @@ export default {
   comparePick: ['Pick two or three', '두세 명을 골라 주세요'],
   designers: ['Designers', '디자이너'],
   distance: ['Distance', '거리'],
-  distanceFromCentre: ['Distance from the area’s centre', '지역 중심에서 거리'],
+  distanceFromCentre: [
+    'Distance from the area’s centre',
+    '거리 (지역 중심 기준)',
+  ],
   dropFromComparison: ['Leave out {{name}}', '{{name}} 비교에서 빼기'],
   filter: ['Filter', '필터'],
   find: ['Find a designer', '디자이너 찾기'],
@@ -70,7 +73,7 @@ export default {
   },
   sorts: {
     rating: ['Top rated', '평점 높은 순'],
-    price: ['Lowest price', '낮은 가격순'],
+    price: ['Lowest price', '가격 낮은 순'],
     distance: ['Nearest', '가까운 순'],
   },
 };

@@ -1,6 +1,7 @@
+import {isLive} from '@gyeol/domain/booking';
 import {Banner} from '../../components/Banner.jsx';
 import {StatusTag} from '../../components/bookings/StatusTag.jsx';
-import {visitDayText} from '../../components/bookings/visit-day.js';
+import {visitDayText} from '../../components/bookings/visit-text.js';
 import {Stack} from '../../components/layout/Stack.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useNow} from '../../hooks/useNow.js';
@@ -19,7 +20,9 @@ export function Headline({booking, line}) {
         <Text kind="title">
           {dotted([
             visitDayText(format, startsAt, now),
-            format.timeRange(startsAt, endsAt),
+            isLive(booking)
+              ? format.timeRange(startsAt, endsAt)
+              : format.time(startsAt),
           ])}
         </Text>
         <Text colour="quiet">{line}</Text>

@@ -80,6 +80,6 @@ export function BookingSteps({designer, params}) {
 
 const styles = StyleSheet.create({
   place: {paddingHorizontal: 10},
-  track: {marginBottom: 4, backgroundColor: colours.hairline},
+  track: {marginBottom: 6, backgroundColor: colours.hairline},
   progress: {height: 3, backgroundColor: colours.brand},
 });

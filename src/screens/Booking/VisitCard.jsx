@@ -1,4 +1,5 @@
-import {minutesOf, namesOf} from '@gyeol/domain/booking';
+import {namesOf} from '@gyeol/domain/booking';
+import {lengthText} from '../../components/bookings/visit-text.js';
 import {Link} from '../../components/controls/Link.jsx';
 import {Card} from '../../components/layout/Card.jsx';
 import {MediaRow} from '../../components/layout/MediaRow.jsx';
@@ -17,7 +18,7 @@ export function VisitCard({designer, services, look, onChange}) {
         lines={[
           dotted([
             t('booking.with', {name: designer.displayName}),
-            format.duration(minutesOf(services)),
+            lengthText(format, services),
           ]),
           look && t('booking.lookNamed', {title: look.title}),
         ]}

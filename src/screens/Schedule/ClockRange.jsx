@@ -9,7 +9,7 @@ import {Text} from '../../components/Text.jsx';
 import {useOverlays} from '../../hooks/useOverlays.js';
 import {useWords} from '../../hooks/useWords.js';
 
-const TIMES_A_ROW = 5;
+const TIMES_A_ROW = 6;
 
 function ClockSheet({label, value, earliest, latest, onChange, onClose}) {
   const {format} = useWords();
@@ -23,9 +23,9 @@ function ClockSheet({label, value, earliest, latest, onChange, onClose}) {
   }
   return (
     <Sheet title={label} onClose={onClose}>
-      <Stack gap={6}>
+      <Stack gap={4}>
         {inRowsOf(TIMES_A_ROW, minutes).map(row => (
-          <Columns key={row[0]} count={TIMES_A_ROW} gap={6}>
+          <Columns key={row[0]} count={TIMES_A_ROW} gap={4}>
             {row.map(minute => (
               <Chip
                 key={minute}
