@@ -1,5 +1,5 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {useRef, useEffect, useMemo} from 'react';
+import {useState, useRef, useEffect, useMemo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useBusy} from '../../hooks/useBusy.js';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus.js';
@@ -20,6 +20,24 @@ function useRows(data, columns) {
   }, [data, columns]);
 }
 
+// FlatList tells of its end only once, so the wish must outlast a refetch.
+function useNextPage({hasNextPage, isFetching, error, fetchNextPage}, data) {
+  const [isAtEnd, setIsAtEnd] = useState(false);
+  // A page can come back empty with more to follow, and leave nothing to scroll.
+  const wantsMore =
+    hasNextPage &&
+    !isFetching &&
+    !error &&
+    (isAtEnd || data?.pages.at(-1).items.length === 0);
+  useEffect(() => {
+    if (wantsMore) {
+      setIsAtEnd(false);
+      fetchNextPage();
+    }
+  }, [wantsMore, fetchNextPage]);
+  return () => setIsAtEnd(Boolean(data && hasNextPage));
+}
+
 // A list with all its states: skeleton, empty, error, endless paging and pull
 // to refresh. Each item is drawn as <Item item={…} {...itemProps} />.
 export function QueryList({
@@ -37,20 +55,13 @@ export function QueryList({
   const ownRef = useRef(null);
   const list = ref ?? ownRef;
   useScrollToTop(list);
-  const {error, isFetching, hasNextPage, fetchNextPage, refetch} = query;
+  const {error, hasNextPage, fetchNextPage, refetch} = query;
   const data = shownDataOf(query);
   const rows = useRows(data, columns);
   const [refresh, isRefreshing] = useBusy(refetch);
   useRefetchOnFocus(query);
 
-  const mayLoadMore = hasNextPage && !isFetching && !error;
-  // A page can come back empty with more to follow, and leave nothing to scroll.
-  const isStalled = mayLoadMore && data?.pages.at(-1).items.length === 0;
-  useEffect(() => {
-    if (isStalled) {
-      fetchNextPage();
-    }
-  }, [isStalled, fetchNextPage]);
+  const onEndReached = useNextPage(query, data);
 
   const renderRow = ({item: row}) => (
     <View style={{paddingBottom: gap}}>
@@ -70,7 +81,7 @@ export function QueryList({
       keyExtractor={([first]) => first.id}
       windowSize={7}
       initialNumToRender={8}
-      onEndReached={() => mayLoadMore && fetchNextPage()}
+      onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
       refreshing={isRefreshing}
       onRefresh={refresh}

@@ -90,7 +90,12 @@ export function Skeleton({shape = 'rows'}) {
   const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {
     const fadeTo = toValue =>
-      Animated.timing(opacity, {toValue, duration: 650, useNativeDriver: true});
+      Animated.timing(opacity, {
+        toValue,
+        duration: 650,
+        isInteraction: false,
+        useNativeDriver: true,
+      });
     const shimmer = Animated.loop(Animated.sequence([fadeTo(0.45), fadeTo(1)]));
     shimmer.start();
     return shimmer.stop;
