@@ -133,7 +133,7 @@ test('she moves a visit, withdraws it, books again, and cancels', async ({
   await make.booking(customer, bom, {startsAt: world.at(2, '14:00')});
   await world.settle();
   const phone = await openPhone(customer, '/bookings');
-  await phone.tap(/Sat 16 Jan · 14:00/);
+  await phone.tap(/Sat 16 Jan, 14:00/);
   await phone.tap('Change time');
   await phone.sees('You give up Sat 16 Jan, 14:00, and Bom has to confirm');
   await phone.tap('10:00');

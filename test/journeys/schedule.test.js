@@ -102,6 +102,11 @@ test('a designer blocks a walk-in, changes her hours around a booking, and takes
   expect([week[0], week[5].flat()]).toEqual([[], [720, 1020, 1080, 1440]]);
   expect((await lastStepOf(hana, morning)).action).toBe('confirm');
 
+  for (const name of ['Add days off', 'Tue 26 Jan', 'Thu 28 Jan', 'Save']) {
+    await phone.tap(name);
+  }
+  await expect(phone.control('Tue 26 Jan – Thu 28 Jan')).toBeVisible();
+
   await phone.tap('Back');
   await phone.tap('Block time');
   await phone.tap('Day off');
