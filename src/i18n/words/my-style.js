@@ -31,10 +31,7 @@ export default {
   pictureHint: ['Only you can see it.', '나만 볼 수 있어요.'],
   recordGone: ['Record deleted', '기록은 삭제됨'],
   refused: ['Couldn’t be saved', '저장하지 못했어요'],
-  refusedToast: [
-    'A look couldn’t be saved. Your lookbook says why.',
-    '저장하지 못한 스타일이 있어요. 룩북에서 확인해 주세요.',
-  ],
+  refusedToast: ['Couldn’t save to your lookbook', '룩북에 저장하지 못했어요'],
   save: ['Save to lookbook', '룩북에 저장'],
   saved: ['In your lookbook', '룩북에 저장됨'],
   savedPending: ['Save pending', '저장 대기 중'],
@@ -51,7 +48,10 @@ export default {
     style: ['Watch videos', '영상 보기'],
   },
   noScraps: {
-    designer: ['Save designers you like', '마음에 드는 디자이너를 찜해 보세요'],
+    designer: [
+      'Save designers you like',
+      '마음에 드는 디자이너를\n찜해 보세요',
+    ],
     consultation: [
       'Keep advice worth rereading',
       '다시 읽고 싶은 상담을 모아 보세요',

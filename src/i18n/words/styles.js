@@ -10,7 +10,7 @@ export default {
   ],
   completeProfileHint: [
     'One minute, and these picks will fit you.',
-    '1분이면 내 모발에 맞는 추천을 받을 수 있어요.',
+    '1분이면 맞춤 추천을 받아요.',
   ],
   details: ['See the style', '스타일 보기'],
   fitsProfile: ['Fits your profile', '내 프로필에 맞아요'],

@@ -1,6 +1,7 @@
 import {SERVICE_TYPES} from '@gyeol/domain/hair';
 import {TYPE_NAMES} from '@gyeol/domain/style-terms';
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
 import {Tap} from '../../components/controls/Tap.jsx';
 import {Columns} from '../../components/layout/Columns.jsx';
 import {Stack} from '../../components/layout/Stack.jsx';
@@ -9,13 +10,12 @@ import {Photo} from '../../components/photos/Photo.jsx';
 import {Loaded} from '../../components/states/Loaded.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useWords} from '../../hooks/useWords.js';
-import {useVideoCategoriesQuery} from '../../queries/styles.js';
 
-export function VideoCategories() {
+export function VideoCategories({query}) {
   const {t, language} = useWords();
   const navigation = useNavigation();
   return (
-    <Loaded inline query={useVideoCategoriesQuery()} skeleton="rail">
+    <Loaded inline query={query} skeleton="rail">
       {({items}) => (
         <Columns gap={8}>
           {SERVICE_TYPES.map(category => (
@@ -31,7 +31,9 @@ export function VideoCategories() {
                 <Photo
                   url={items.find(item => item.category === category)?.imageUrl}
                   size="thumb">
-                  <PhotoMark icon="play" />
+                  <View style={styles.corner}>
+                    <PhotoMark icon="play" />
+                  </View>
                 </Photo>
                 <Text kind="label" centred>
                   {TYPE_NAMES[category][language]}
@@ -44,3 +46,8 @@ export function VideoCategories() {
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({
+  // On a picture this small, the mark's usual place would touch the face.
+  corner: {position: 'absolute', left: 0, right: -3, bottom: -5},
+});

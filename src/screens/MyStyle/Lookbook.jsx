@@ -32,12 +32,12 @@ function Refusals() {
             {lookTitle(words, item)}: {explain(problem)}
           </Text>
         ))}
-        <Row>
+        <Stack align="flex-end">
           <Link
             label={t('common.dismiss')}
             onPress={() => dispatch(refusalsDismissed())}
           />
-        </Row>
+        </Stack>
       </Banner>
     )
   );

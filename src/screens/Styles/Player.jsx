@@ -8,7 +8,7 @@ import {Photo} from '../../components/photos/Photo.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {useDevice} from '../../hooks/useDevice.js';
 import {useWords} from '../../hooks/useWords.js';
-import {colours, radii} from '../../theme/index.js';
+import {PHOTO_RATIO, colours, radii} from '../../theme/index.js';
 import {SeekBar} from './SeekBar.jsx';
 
 export function Player({style, isMuted, onMute, onNext}) {
@@ -35,13 +35,14 @@ export function Player({style, isMuted, onMute, onNext}) {
   }
 
   return (
-    <Stack grow gap={0}>
+    <Stack gap={0}>
       <View style={styles.stage}>
         {hasFailed ? (
           <EmptyState
             icon="videocam-off-outline"
             title={t('styles.videoFailed')}
             action={{
+              kind: 'outline',
               label: t('common.retry'),
               onPress: () => setHasFailed(false),
             }}
@@ -72,6 +73,7 @@ export function Player({style, isMuted, onMute, onNext}) {
         <IconButton
           icon={isPaused ? 'play' : 'pause'}
           label={isPaused ? t('styles.play') : t('styles.pause')}
+          disabled={hasFailed}
           onPress={() => setIsPaused(!isPaused)}
         />
         <SeekBar position={position} duration={duration} onSeek={seek} />
@@ -94,7 +96,7 @@ export function Player({style, isMuted, onMute, onNext}) {
 
 const styles = StyleSheet.create({
   stage: {
-    flex: 1,
+    aspectRatio: PHOTO_RATIO,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colours.ground,

@@ -3,10 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button.jsx';
+import {Icon} from '../../components/Icon.jsx';
+import {Body} from '../../components/layout/Body.jsx';
+import {Card} from '../../components/layout/Card.jsx';
 import {Footer} from '../../components/layout/Footer.jsx';
+import {MediaRow} from '../../components/layout/MediaRow.jsx';
 import {Row} from '../../components/layout/Row.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
-import {Stack} from '../../components/layout/Stack.jsx';
 import {Loaded, shownDataOf} from '../../components/states/Loaded.jsx';
 import {itemsOf} from '../../components/states/QueryList.jsx';
 import {ScrapButton} from '../../components/styles/ScrapButton.jsx';
@@ -29,23 +32,31 @@ function Watching({style}) {
   const next =
     videos.length > 1 &&
     videos[(videos.findIndex(video => video.id === id) + 1) % videos.length];
+  const playNext = next ? () => navigation.setParams({id: next.id}) : undefined;
   return (
     <>
-      <Stack grow gutter gap={0}>
+      <Body key={id} gap={8}>
         <Player
-          key={id}
           style={style}
           isMuted={isMuted}
           onMute={setIsMuted}
-          onNext={next ? () => navigation.setParams({id: next.id}) : undefined}
+          onNext={playNext}
         />
-        <Row gap={12} style={styles.about}>
-          <Text grow lines={3}>
-            {descriptionOf(style, language)}
-          </Text>
+        <Row gap={12} align="flex-start">
+          <Text grow>{descriptionOf(style, language)}</Text>
           <ScrapButton targetType="style" targetId={id} />
         </Row>
-      </Stack>
+        {next && (
+          <Card onPress={playNext} style={styles.next}>
+            <MediaRow
+              photoUrl={next.imageUrl}
+              title={titleOf(next, language)}
+              lines={[t('styles.next')]}
+              end={<Icon name="play-circle-outline" size={28} colour="brand" />}
+            />
+          </Card>
+        )}
+      </Body>
       <Footer>
         <Button
           kind="outline"
@@ -74,4 +85,4 @@ export function VideoScreen(props) {
   );
 }
 
-const styles = StyleSheet.create({about: {paddingBottom: 12}});
+const styles = StyleSheet.create({next: {marginTop: 4}});
