@@ -1,12 +1,4 @@
-import {
-  all,
-  call,
-  put,
-  race,
-  select,
-  take,
-  takeLatest,
-} from 'redux-saga/effects';
+import {all, call, put, race, take, takeLatest} from 'redux-saga/effects';
 import {accountApi} from '../../queries/account.js';
 import {api} from '../../queries/api.js';
 import {signedIn, signedOut} from '../session.js';
