@@ -1,5 +1,5 @@
 import {expect, test} from '../support/browser/fixtures.js';
-import {signInThroughScreens} from '../support/browser/sign-in.js';
+import {proveEmail} from '../support/browser/joining.js';
 import {addStyle} from '../support/styles.js';
 
 test.use({hasSampleData: false});
@@ -12,7 +12,7 @@ test('a link waits for sign-in, a malformed one says so, and Back leads Home fro
   const phone = await openPhone(null, `/videos/${style.id}`);
   const isAtHome = () =>
     expect(phone.control('Home')).toHaveAttribute('aria-selected', 'true');
-  await signInThroughScreens(phone, world, (await world.make.customer()).email);
+  await proveEmail(phone, world, (await world.make.customer()).email);
   await phone.sees(style.description);
   await phone.tap('Back');
   await isAtHome();

@@ -1,6 +1,6 @@
 import {expect, test} from '../support/browser/fixtures.js';
+import {proveEmail} from '../support/browser/joining.js';
 import {breakApi} from '../support/browser/outage.js';
-import {signInThroughScreens} from '../support/browser/sign-in.js';
 
 const keptPictures = ({page}) =>
   page.evaluate(async () =>
@@ -71,7 +71,7 @@ test('her lookbook, history and appointments outlast a restart without the serve
     await page.evaluate(() => Object.keys(localStorage).join()),
   ).not.toContain('keychain');
 
-  await signInThroughScreens(phone, world, (await world.make.customer()).email);
+  await proveEmail(phone, world, (await world.make.customer()).email);
   await sees('Complete your hair profile');
   await phone.doesNotSee('Next appointment');
   await tap('My Style');

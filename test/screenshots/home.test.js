@@ -4,14 +4,13 @@ import {capture} from '../support/browser/capture.js';
 import {test} from '../support/browser/fixtures.js';
 import {breakApi} from '../support/browser/outage.js';
 import {scrollTo} from '../support/browser/scroll.js';
-import {speaking} from '../support/browser/talking.js';
 import {customerWithDueVisit} from '../support/due-visit.js';
 
 const seeAll = ({t, tap}, list) =>
   tap(`${t('styles.seeAll')}: ${t(`styles.lists.${list}`)}`);
 
-test('Home, styles and videos', async ({world, openPhone, locale}) => {
-  const jiwoo = await speaking(locale, world.samplePerson('jiwoo'));
+test('Home, styles and videos', async ({world, openPhone}) => {
+  const jiwoo = await world.samplePerson('jiwoo');
   const {items} = await jiwoo.get('/styles?withVideo=true');
   const phone = await openPhone(jiwoo);
   const {t, tap} = phone;
@@ -40,11 +39,8 @@ test('Home, styles and videos', async ({world, openPhone, locale}) => {
   await capture(phone, 'styles-video');
 });
 
-test('Lookbook and Scrapbook', async ({world, openPhone, locale}) => {
-  const phone = await openPhone(
-    await speaking(locale, world.samplePerson('jiwoo')),
-    '/my-style',
-  );
+test('Lookbook and Scrapbook', async ({world, openPhone}) => {
+  const phone = await openPhone(await world.samplePerson('jiwoo'), '/my-style');
   const {t, tap} = phone;
   const more = t('common.moreAbout', {title: t('myStyle.ownPicture')});
   await phone.sees(t('myStyle.wannabe'));
@@ -74,7 +70,7 @@ test('a due visit, and looks that are pending, refused or gone', async ({
   openPhone,
   locale,
 }) => {
-  const {customer} = await customerWithDueVisit(world, {language: locale});
+  const {customer} = await customerWithDueVisit(world);
   const moderator = await world.make.moderator();
   const {
     items: [gone, refused, pending],
@@ -104,11 +100,8 @@ for (const [state, [fault, words]] of Object.entries({
   error: ['failing', 'common.loadFailed'],
   offline: ['unreachable', 'styles.onThisPhone'],
 })) {
-  test(`Home and My Style: ${state}`, async ({world, openPhone, locale}) => {
-    const phone = await openPhone(
-      await world.make.customer({language: locale}),
-      '/api-address',
-    );
+  test(`Home and My Style: ${state}`, async ({world, openPhone}) => {
+    const phone = await openPhone(await world.make.customer(), '/api-address');
     const {t, tap} = phone;
     const options = {isLoading: state === 'loading'};
     if (fault) {

@@ -1,8 +1,13 @@
 import {buffers, eventChannel} from 'redux-saga';
-import {put, select, take, takeEvery} from 'redux-saga/effects';
+import {fork, put, select, take, takeEvery} from 'redux-saga/effects';
 import {io} from 'socket.io-client';
 import {api, refreshEverything} from '../../queries/api.js';
-import {connectionChanged, noticeArrived, threadOpened} from '../connection.js';
+import {
+  connectionChanged,
+  noticeArrived,
+  selectIsOffline,
+  threadOpened,
+} from '../connection.js';
 import {selectIsInGoodStanding, selectToken} from '../session.js';
 import {waitFor} from './wait-for.js';
 
@@ -26,6 +31,7 @@ function listen(socket, emit, threadIds) {
   function handleLoss() {
     if (!socket.active) {
       emit(refresh('Account'));
+      clearTimeout(retry);
       retry = setTimeout(() => socket.connect(), RETRY_WAIT);
     }
   }
@@ -56,6 +62,17 @@ function listen(socket, emit, threadIds) {
   };
 }
 
+// An attempt that began during an outage may hang until its time-out.
+function* reconnectAfterOutages(socket) {
+  while (true) {
+    yield* waitFor(selectIsOffline);
+    yield* waitFor(state => !selectIsOffline(state));
+    if (!socket.connected) {
+      socket.disconnect().connect();
+    }
+  }
+}
+
 export function* stayLive({apiUrl}) {
   yield* waitFor(selectIsInGoodStanding);
   const socket = io(apiUrl, {
@@ -69,6 +86,7 @@ export function* stayLive({apiUrl}) {
     buffers.expanding(),
   );
 
+  yield fork(reconnectAfterOutages, socket);
   yield takeEvery(threadOpened.match, function* ({payload: id}) {
     threadIds.add(id);
     // What happened between the first fetch and the join is caught by fetching again.
