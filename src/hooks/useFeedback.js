@@ -1,6 +1,6 @@
-import {AccessibilityInfo, Keyboard} from 'react-native';
-import {useToast} from 'react-native-toast-notifications';
+import {AccessibilityInfo} from 'react-native';
 import {useDevice} from './useDevice.js';
+import {useToast} from './useToast.js';
 import {useWords} from './useWords.js';
 
 export function useFeedback() {
@@ -9,8 +9,7 @@ export function useFeedback() {
   const {explain} = useWords();
 
   function say(message) {
-    toast.hideAll();
-    toast.show(message, {placement: Keyboard.isVisible() ? 'top' : 'bottom'});
+    toast(message);
     AccessibilityInfo.announceForAccessibility(message);
   }
 
