@@ -53,7 +53,9 @@ export function BookingCard({item: booking, children}) {
           <Stack grow>
             <Row wrap>
               <StatusTag status={booking.status} />
-              {isLive(booking) && <Countdown startsAt={startsAt} />}
+              {booking.status === 'confirmed' && (
+                <Countdown startsAt={startsAt} />
+              )}
             </Row>
             <Stack gap={2}>
               <Text kind="name">{when}</Text>

@@ -27,7 +27,7 @@ export default {
   inDays: ['In {{count}} days', '{{count}}일 후'],
   keep: ['Keep it', '그대로 두기'],
   lapsesIn: [
-    'Lapses in {{span}}, at {{when}}',
+    'Lapses in {{span}} · {{when}}',
     '{{span}} 후 자동 거절 · {{when}}',
   ],
   mine: ['My Appointments', '내 예약'],

@@ -58,6 +58,7 @@ function AppointmentList({view}) {
     <QueryList
       query={useAppointments(view)}
       Item={view === 'past' ? PastAppointment : UpcomingAppointment}
+      skeleton="paragraphs"
       empty={
         <EmptyState
           icon="calendar-outline"

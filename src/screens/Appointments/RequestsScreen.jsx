@@ -85,6 +85,7 @@ export function RequestsScreen() {
         query={query}
         Item={view === 'pending' ? WaitingRequest : Visit}
         itemProps={{mostUrgentId: query.currentData?.pages[0].items[0]?.id}}
+        skeleton="paragraphs"
         empty={
           <EmptyState
             icon="file-tray-outline"

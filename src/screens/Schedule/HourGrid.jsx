@@ -39,7 +39,7 @@ function TimeLine({minute, top, isNow}) {
 }
 
 // The ruled hours, under children that are set out with placeOn().
-// Today opens on the entry that is under way, or on the last hour.
+// Today opens on the last hour, or on the top of an entry that reaches into it.
 export function HourGrid({date, hours, entries, children}) {
   const now = useNow();
   const scroller = useRef(null);
@@ -53,11 +53,9 @@ export function HourGrid({date, hours, entries, children}) {
 
   function openOnNow() {
     if (showsNow && !hasOpened.current) {
-      const underWay = entries.find(
-        ({from, to}) => from <= present && present < to,
-      );
       const lastHour = Math.max(hours[0], present - (present % 60) - 60);
-      const y = topOf(Math.min(underWay?.from ?? lastHour, lastHour));
+      const firstInView = entries.find(({to}) => to > lastHour);
+      const y = topOf(Math.min(firstInView?.from ?? lastHour, lastHour));
       scroller.current.scrollTo({y, animated: false});
     }
     hasOpened.current = true;
