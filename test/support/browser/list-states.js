@@ -1,24 +1,21 @@
 import {capture} from './capture.js';
+import {breakApi} from './outage.js';
 
-const OUTAGE = {status: 503, json: {status: 503, code: 'server_error'}};
-
-// Pictures a screen while its request `url` hangs, fails, and has no network.
-export async function captureListStates(phone, name, path, url) {
+// Pictures the screen at `path` while `apiPaths` hang and fail, and then offline.
+export async function captureListStates(phone, world, name, path, apiPaths) {
   const {page, t} = phone;
-  const answers = {
-    loading: () => {},
-    error: route => route.fulfill(OUTAGE),
-  };
-  for (const [state, answer] of Object.entries(answers)) {
-    await page.route(url, answer);
-    await phone.go(path);
-    await page.getByRole('tablist').first().waitFor();
-    await capture(phone, `${name}-${state}`, {isLoading: state === 'loading'});
-  }
-  await page.unrouteAll();
-  await page.context().setOffline(true);
+  await breakApi(phone, world, 'failing', apiPaths);
+  await phone.go(path);
+  await phone.sees(t('common.loadFailed'));
+  await capture(phone, `${name}-error`);
+
+  await breakApi(phone, world, 'silent', apiPaths);
   await phone.tap(t('common.retry'));
-  await phone.sees(t('common.offlineTitle'));
+  await capture(phone, `${name}-loading`, {isLoading: true});
+
+  await breakApi(phone, world, 'unreachable');
+  await phone.go(path);
+  await phone.sees(t('problems.offline'));
   await capture(phone, `${name}-offline`);
-  await page.context().setOffline(false);
+  await page.unrouteAll();
 }
