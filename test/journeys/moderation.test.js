@@ -154,7 +154,8 @@ test('a moderator adds a style with a video, edits it and retires it', async ({
   await desk.sees('Use an MP4 video.');
   await tapEach(desk, 'Video: portrait.png', 'Hush cut video', 'Save');
 
-  await openCard(desk, 'Cut · For anyone');
+  await desk.doesNotSee('Title in English');
+  await openCard(desk, 'Hush cut');
   await desk.fill('Title in English', 'Soft hush cut');
   await desk.tap('Save');
   await openCard(desk, 'Soft hush cut');

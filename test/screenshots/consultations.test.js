@@ -1,12 +1,9 @@
 import {capture} from '../support/browser/capture.js';
 import {test} from '../support/browser/fixtures.js';
-import {openCard, speaking} from '../support/browser/talking.js';
+import {openCard} from '../support/browser/talking.js';
 
-test('a customer’s consultations', async ({world, openPhone, locale}) => {
-  const phone = await openPhone(
-    await speaking(locale, world.samplePerson('jiwoo')),
-    '/consult',
-  );
+test('a customer’s consultations', async ({world, openPhone}) => {
+  const phone = await openPhone(await world.samplePerson('jiwoo'), '/consult');
   const {t, tap} = phone;
   const menuOf = title => tap(t('common.moreAbout', {title}));
   await phone.sees('Would this wave hold?');
@@ -41,8 +38,8 @@ test('a customer’s consultations', async ({world, openPhone, locale}) => {
   await capture(phone, 'consult-new-end');
 });
 
-test('a designer’s consultations', async ({world, openPhone, locale}) => {
-  const seoyeon = await speaking(locale, world.samplePerson('seoyeon'));
+test('a designer’s consultations', async ({world, openPhone}) => {
+  const seoyeon = await world.samplePerson('seoyeon');
   const phone = await openPhone(seoyeon, '/consult');
   const {t, tap} = phone;
   await phone.sees('Would a hush cut');
@@ -62,8 +59,8 @@ test('a designer’s consultations', async ({world, openPhone, locale}) => {
   await capture(phone, 'consult-suggest');
 });
 
-test('consultations with nothing yet', async ({world, openPhone, locale}) => {
-  const customer = await world.make.customer({language: locale});
+test('consultations with nothing yet', async ({world, openPhone}) => {
+  const customer = await world.make.customer();
   const phone = await openPhone(customer, '/consult');
   const {t, tap} = phone;
   await phone.sees(t('consult.noneMine'));

@@ -93,7 +93,7 @@ export default {
   deletion: {
     undo: [
       'Sign in again within 7 days and you can undo it. Cancelled bookings don’t come back.',
-      '7일 안에 다시 로그인하면 되돌릴 수 있어요. 취소된 예약은 돌아오지 않아요.',
+      '7일 안에 다시 로그인하면 되돌릴 수 있어요. 취소된 예약은 복구되지 않아요.',
     ],
     designerStays: [
       'Your customers keep their hair records, shown as from a “Former designer” with the salon’s name.',

@@ -13,7 +13,10 @@ export default {
   retired: ['Retired', '내림'],
   retireTitle: ['Retire this style?', '이 스타일을 내릴까요?'],
   video: ['Video', '영상'],
-  videoHint: ['An MP4 of up to 50 MB.', '50MB 이하의 MP4 파일.'],
+  videoHint: [
+    'An MP4 of up to 50 MB.',
+    '50MB 이하의 MP4 파일만 올릴 수 있어요.',
+  ],
   fields: {
     title: ['Title in English', '영어 제목'],
     titleKo: ['Title in Korean', '한국어 제목'],

@@ -45,7 +45,7 @@ export default {
     },
     '답변하면 사진 {{count}}장을 더 볼 수 있어요.',
   ],
-  makePrivate: ['Make it private again', '다시 비공개로'],
+  makePrivate: ['Make it private again', '비공개로 전환'],
   makePublic: ['Let others read it in Advice', '상담 모음에 공개'],
   message: ['Message', '메시지'],
   nearYou: ['Your area', '내 지역'],
@@ -70,7 +70,7 @@ export default {
   ],
   noneMineHint: [
     'Ask before you book. Designers answer for free.',
-    '예약 전에 물어보세요. 디자이너가 무료로 답해요.',
+    '예약 전에 디자이너에게 무료로 물어보세요.',
   ],
   noneOpen: ['No questions are waiting', '기다리는 질문이 없어요'],
   noneOpenHint: [
@@ -125,18 +125,18 @@ export default {
   ],
   referenceSeen: [
     'Only you and designers who answer can see the reference.',
-    '참고 사진은 나와 답변한 디자이너만 볼 수 있어요.',
+    '참고 사진은 본인과 답변한 디자이너만 볼 수 있어요.',
   ],
   replyTo: ['Reply to {{name}}', '{{name}}님에게 답장'],
   retryPreview: ['Try again ({{left}} left)', '다시 시도 ({{left}}번 남음)'],
   seeBooking: ['See the appointment', '예약 보기'],
   seenByAll: [
     'Every approved designer sees your question, display name, district and own photos while it is open. Only those who answer, five at most, see the reference.',
-    '질문이 열려 있는 동안 인증된 모든 디자이너가 질문, 닉네임, 지역, 내 사진을 봐요. 참고 사진은 답변한 디자이너(최대 5명)만 봐요.',
+    '질문이 열려 있는 동안 인증된 모든 디자이너가 질문, 닉네임, 지역, 내 사진을 볼 수 있어요. 참고 사진은 답변한 디자이너(최대 5명)에게만 보여요.',
   ],
   seenByAllMinor: [
     'Every approved designer sees your question, display name and district. Only those who answer, five at most, see any photo.',
-    '인증된 모든 디자이너가 질문, 닉네임, 지역을 봐요. 사진은 답변한 디자이너(최대 5명)만 봐요.',
+    '인증된 모든 디자이너가 질문, 닉네임, 지역을 볼 수 있어요. 사진은 답변한 디자이너(최대 5명)에게만 보여요.',
   ],
   seenByOne: [
     'Only {{name}} sees your question and photos.',
@@ -161,8 +161,8 @@ export default {
     '제안된 시간이 모두 마감됐어요. 답장으로 다른 시간을 물어보세요.',
   ],
   timesHint: [
-    'They aren’t held. The suggestion lasts 72 hours.',
-    '시간을 잡아 두지는 않아요. 제안은 72시간 동안 유효해요.',
+    'Pick up to three times. They aren’t held, and the suggestion lasts 72 hours.',
+    '시간은 3개까지 고를 수 있어요. 제안은 72시간 동안 유효하고, 그사이 다른 예약이 들어올 수 있어요.',
   ],
   toAll: ['To all designers', '모든 디자이너에게'],
   toOne: ['To {{name}}', '{{name}}님에게'],

@@ -39,6 +39,10 @@ export default {
     'Every decision is kept here, with who made it and why.',
     '모든 조치가 담당자, 사유와 함께 남아요.',
   ],
+  noNoticesHint: [
+    'You hear here when reports hide something or near 24 hours.',
+    '숨김 처리되거나 기한이 다가온 신고를 여기서 알려 드려요.',
+  ],
   noReports: ['No open reports', '처리할 신고가 없어요'],
   noReportsHint: [
     'You get an email when something is hidden or nears 24 hours.',
@@ -142,11 +146,11 @@ export default {
     ],
     remove: [
       'It is taken down, and the author is told your reason.',
-      '내용을 내리고 작성자에게 사유를 알려요.',
+      '신고된 내용이 삭제되고, 사유는 작성자에게 전달돼요.',
     ],
     suspend: [
       'It is taken down, and the author is signed out and shown your reason.',
-      '내용을 내리고, 작성자를 로그아웃시킨 뒤 사유를 알려요.',
+      '신고된 내용이 삭제되고 작성자는 로그아웃돼요. 사유는 작성자에게 전달돼요.',
     ],
   },
 };

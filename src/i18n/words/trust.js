@@ -6,7 +6,7 @@ export default {
   ],
   blocked: ['{{name}} is blocked', '{{name}}님을 차단했어요'],
   blockNamed: ['Block {{name}}', '{{name}}님 차단'],
-  gyeolReplied: ['Gyeol replied', '결의 답변'],
+  gyeolReplied: ['Gyeol replied', '결 운영팀 답변'],
   report: ['Report', '신고'],
   reported: [
     'Thank you. A moderator will look within 24 hours.',
@@ -14,7 +14,7 @@ export default {
   ],
   reportHint: [
     'The author is never told who reported.',
-    '신고한 사람은 작성자에게 알리지 않아요.',
+    '누가 신고했는지는 작성자에게 알리지 않아요.',
   ],
   reportThis: ['Report this {{thing}}', '{{thing}} 신고'],
   sendReport: ['Send report', '신고하기'],

@@ -4,6 +4,7 @@ import {Card} from '../../components/layout/Card.jsx';
 import {Screen} from '../../components/layout/Screen.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {QueryList} from '../../components/states/QueryList.jsx';
+import {useNow} from '../../hooks/useNow.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
 import {
@@ -13,6 +14,7 @@ import {
 
 function BlockedPerson({item: {id, displayName, role, createdAt}}) {
   const {t, format} = useWords();
+  const now = useNow();
   const [unblock] = useUnblockMutation();
   return (
     <Card>
@@ -20,7 +22,7 @@ function BlockedPerson({item: {id, displayName, role, createdAt}}) {
         icon="person-outline"
         tone="quiet"
         title={displayName}
-        note={dotted([t(`account.roles.${role}`), format.date(createdAt)])}
+        note={dotted([t(`account.roles.${role}`), format.ago(createdAt, now)])}
         end={
           <Button
             small

@@ -10,6 +10,7 @@ import {Stack} from '../../components/layout/Stack.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {QueryList, itemsOf} from '../../components/states/QueryList.jsx';
 import {Text} from '../../components/Text.jsx';
+import {useAccount} from '../../hooks/useAccount.js';
 import {useNow} from '../../hooks/useNow.js';
 import {useWords} from '../../hooks/useWords.js';
 import {dotted} from '../../i18n/phrases.js';
@@ -79,6 +80,7 @@ function Notice({item: notice}) {
 
 export function NoticesScreen() {
   const {t} = useWords();
+  const {role} = useAccount();
   const query = useNoticesInfiniteQuery();
   const [markRead] = useMarkNoticesReadMutation();
   const upTo = itemsOf(query.data)?.find(notice => !notice.readAt)?.createdAt;
@@ -99,7 +101,11 @@ export function NoticesScreen() {
           <EmptyState
             icon="notifications-outline"
             title={t('account.noNotices')}
-            text={t('account.noNoticesHint')}
+            text={
+              role === 'admin'
+                ? t('moderation.noNoticesHint')
+                : t('account.noNoticesHint')
+            }
           />
         }
       />

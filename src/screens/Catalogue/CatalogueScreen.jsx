@@ -11,7 +11,6 @@ import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {QueryList} from '../../components/states/QueryList.jsx';
 import {Text} from '../../components/Text.jsx';
 import {useWords} from '../../hooks/useWords.js';
-import {dotted} from '../../i18n/phrases.js';
 import {useCatalogueInfiniteQuery} from '../../queries/moderation.js';
 
 function CatalogueTile({item: style}) {
@@ -31,12 +30,7 @@ function CatalogueTile({item: style}) {
           <Text kind="smallStrong" colour={style.retiredAt ? 'quiet' : 'ink'}>
             {titleOf(style, language)}
           </Text>
-          <Text kind="small" lines={2}>
-            {dotted([
-              TYPE_NAMES[style.category][language],
-              t(`styles.genderFits.${style.genderFit}`),
-            ])}
-          </Text>
+          <Text kind="small">{TYPE_NAMES[style.category][language]}</Text>
         </Stack>
       </Stack>
     </Tap>

@@ -20,6 +20,9 @@ export function Question({thread}) {
   const urls = [...ownPhotoUrls, referencePhotoUrl].filter(Boolean);
   const lockedCount =
     thread.ownPhotoCount + Number(thread.hasReference) - urls.length;
+  // A designer who has yet to answer needs a proper look at the hair.
+  const photoWidth =
+    standing !== 'customer' && thread.answers.length === 0 ? 124 : 56;
   const about =
     standing === 'customer'
       ? [audienceText(t, thread), thread.isPublic && t('consult.isPublic')]
@@ -39,8 +42,7 @@ export function Question({thread}) {
                 key={photoIdOf(url)}
                 urls={urls}
                 index={index}
-                width={56}
-                size="thumb"
+                width={photoWidth}
                 label={isReference ? t('consult.reference') : undefined}>
                 {isReference && (
                   <View style={styles.lock}>

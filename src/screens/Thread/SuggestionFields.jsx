@@ -10,6 +10,7 @@ import {toggled} from '../../components/controls/Choices.jsx';
 import {ChoiceField} from '../../components/forms/ChoiceField.jsx';
 import {Field} from '../../components/forms/Field.jsx';
 import {TextField} from '../../components/forms/TextField.jsx';
+import {Hint} from '../../components/Hint.jsx';
 import {Row} from '../../components/layout/Row.jsx';
 import {Waiting} from '../../components/states/Loaded.jsx';
 import {Text} from '../../components/Text.jsx';
@@ -77,12 +78,12 @@ export function SuggestionFields({form}) {
       {serviceId && (
         <>
           <TextField form={form} name="price" label={t('console.price')} />
+          <Hint icon="time-outline" text={t('consult.timesHint')} />
           <TimePicker query={query} chosen={times} onPick={toggleTime} />
           <Field
             form={form}
             name="times"
             label={t('consult.times')}
-            hint={t('consult.timesHint')}
             end={
               <Text kind="small">{`${times.length}/${MOST_SUGGESTED_TIMES}`}</Text>
             }>
