@@ -27,6 +27,9 @@ test('Hair History, a record and the hair profile', async ({
   await capture(phone, 'record-own');
   await scrollTo(phone, t('record.notes'));
   await capture(phone, 'record-own-foot');
+  await phone.tap(t('common.edit'));
+  await capture(phone, 'record-own-note');
+  await phone.tap(t('common.close'));
   await phone.tap(t('record.forCustomer.asked', {name: 'Seoyeon'}));
   await capture(phone, 'record-consent');
   await phone.tap(t('common.close'));

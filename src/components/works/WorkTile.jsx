@@ -1,10 +1,11 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
+import {memo} from 'react';
 import {useWords} from '../../hooks/useWords.js';
 import {Tap} from '../controls/Tap.jsx';
 import {PhotoMark, PhotoRibbon} from '../photos/OnPhoto.jsx';
 import {Photo} from '../photos/Photo.jsx';
 
-function WorkTile({item: work, onPress}) {
+const WorkTile = memo(({item: work, onPress}) => {
   const {t} = useWords();
   const navigation = useNavigation();
   const {date} = useRoute().params ?? {};
@@ -29,6 +30,6 @@ function WorkTile({item: work, onPress}) {
       </Photo>
     </Tap>
   );
-}
+});
 
 export const WORK_GRID = {Item: WorkTile, columns: 3, gap: 4, skeleton: 'grid'};

@@ -30,7 +30,7 @@ export default {
   typeFrom: ['{{type}} from', '{{type}} 최저'],
   verified: ['Verified', '인증'],
   tabs: {
-    portfolio: ['Portfolio', '포트폴리오'],
+    portfolio: ['Portfolio', '작품'],
     services: ['Services', '시술 메뉴'],
     reviews: ['Reviews', '리뷰'],
   },

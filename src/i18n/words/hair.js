@@ -75,15 +75,15 @@ export default {
     length: {
       short: ['Above the jaw', '턱 위'],
       medium: ['To the shoulder', '어깨 근처'],
-      long: ['Past the collarbone', '쇄골 아래'],
+      long: ['To the chest', '쇄골 아래'],
     },
     thickness: {
-      fine: ['You barely feel it', '거의 안 느껴져요'],
-      medium: ['Like cotton thread', '실처럼 느껴져요'],
-      coarse: ['Firm and wiry', '뻣뻣하고 단단해요'],
+      fine: ['You barely feel it', '느낌이 약해요'],
+      medium: ['Like cotton thread', '실 같아요'],
+      coarse: ['Firm and wiry', '뻣뻣해요'],
     },
     volume: {
-      low: ['Scalp shows easily', '두피가 잘 보여요'],
+      low: ['Scalp shows', '두피가 잘 보여요'],
       normal: ['Shows a little', '조금 보여요'],
       high: ['Hardly shows', '거의 안 보여요'],
     },

@@ -13,10 +13,7 @@ export default {
   fromCamera: ['Take a photo', '사진 찍기'],
   fromGallery: ['Choose from gallery', '앨범에서 고르기'],
   full: [
-    {
-      one: 'There is room for one photo. Remove it to add another.',
-      other: 'You can add up to {{count}} photos.',
-    },
+    'You can add up to {{count}} photos.',
     '사진은 {{count}}장까지 넣을 수 있어요.',
   ],
   gallery: ['Gallery', '앨범'],

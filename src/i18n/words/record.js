@@ -2,7 +2,7 @@ export default {
   addDetails: ['Add details', '내용 추가'],
   addIfYouLike: [
     '{{visit}}. Add details if you like.',
-    '{{visit}} · 자세한 내용은 선택이에요.',
+    '{{visit}}\n필요하면 내용을 추가해 주세요.',
   ],
   afterPhotos: ['After photos', '시술 후 사진'],
   agree: ['Agree', '동의'],
@@ -12,7 +12,7 @@ export default {
     '{{name}} sees exactly this and decides. You can ask once, and can’t edit the work afterwards.',
     '{{name}}님이 이 내용을 그대로 보고 결정해요. 요청은 한 번만 할 수 있고, 이후에는 수정할 수 없어요.',
   ],
-  askToPublish: ['Ask to publish', '포트폴리오 공개 요청'],
+  askToPublish: ['Ask to publish', '사진 공개 요청'],
   consentHint: [
     'Anyone can see exactly this in {{name}}’s portfolio, beside your review of the visit if you write one. You can withdraw at any time.',
     '{{name}} 디자이너의 포트폴리오에서 누구나 이 내용을 보게 돼요. 이 방문의 리뷰를 쓰면 함께 보이고, 언제든 철회할 수 있어요.',

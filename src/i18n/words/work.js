@@ -18,7 +18,7 @@ export default {
   ],
   noneHint: [
     'Customers choose by pictures of hair like theirs.',
-    '고객은 자기와 비슷한 모발의 사진을 보고 골라요.',
+    '고객은 사진을 보고 디자이너를 골라요.',
   ],
   orderHint: [
     'The first four show on your card in search. Tap a work to edit or move it.',

@@ -4,7 +4,6 @@ import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {useBook} from '../../components/works/useBook.js';
 import {useAccount} from '../../hooks/useAccount.js';
 import {useWords} from '../../hooks/useWords.js';
-import {dotted} from '../../i18n/phrases.js';
 import {useDesignerQuery} from '../../queries/designers.js';
 
 function BookableService({item: service}) {
@@ -30,7 +29,7 @@ export function useServiceList({id, services, salonName, address, phone}) {
         tone="quiet"
         icon="storefront-outline"
         title={salonName}
-        text={dotted([address, format.phone(phone)])}
+        text={`${address}\n${format.phone(phone)}`.trim()}
       />
     ),
     empty: <EmptyState icon="list-outline" title={t('designer.noServices')} />,

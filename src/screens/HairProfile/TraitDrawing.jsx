@@ -55,8 +55,8 @@ const SHAPES = {
 const MEASURES = {
   length: {short: {end: 28}, medium: {end: 43}, long: {end: 60}},
   volume: {
-    low: {body: 2, parting: 2.4},
-    normal: {body: 6, parting: 1.1},
+    low: {body: 2.5, parting: 1.5},
+    normal: {body: 6, parting: 0.9},
     high: {body: 12},
   },
   thickness: {fine: {width: 0.8}, medium: {width: 2.4}, coarse: {width: 5}},

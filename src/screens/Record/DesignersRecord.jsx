@@ -15,7 +15,7 @@ export function DesignersRecord({record, children}) {
   const {id, dueOn, publication, customerName: name} = record;
   const isOpen = mayAddDetails(record, useNow());
   const mayAsk = record.mayAskToPublish && !publication;
-  const hasPhotos = record.photoUrls.length > 0;
+  const isReadyToAsk = mayAsk && record.photoUrls.length > 0;
   return (
     <>
       <Body gap={16}>
@@ -36,38 +36,41 @@ export function DesignersRecord({record, children}) {
             text={t(`record.forDesigner.${publication.status}`, {name})}
           />
         )}
-        {mayAsk && !hasPhotos && isOpen && (
+        {mayAsk && !isReadyToAsk && isOpen && (
           <Banner
             icon="shield-checkmark-outline"
             text={t('record.photosFirst', {name})}
           />
         )}
-        {mayAsk && hasPhotos && (
-          <Button
-            kind="tinted"
-            icon="shield-checkmark-outline"
-            label={t('record.askToPublish')}
-            onPress={() => navigation.navigate('AskToPublish', {id})}
-          />
-        )}
       </Body>
-      {isOpen && (
+      {(isOpen || isReadyToAsk) && (
         <Footer
           above={
-            <Hint
-              text={t('record.openUntil', {
-                when: format.dayTime(detailsDeadlineOf(record)),
-              })}
-            />
+            isOpen && (
+              <Hint
+                text={t('record.openUntil', {
+                  when: format.dayTime(detailsDeadlineOf(record)),
+                })}
+              />
+            )
           }>
-          <Button
-            label={
-              record.detailedAt
-                ? t('record.editDetails')
-                : t('record.addDetails')
-            }
-            onPress={() => navigation.navigate('RecordForm', {id})}
-          />
+          {isOpen && (
+            <Button
+              kind={isReadyToAsk ? 'outline' : 'main'}
+              label={
+                record.detailedAt
+                  ? t('record.editDetails')
+                  : t('record.addDetails')
+              }
+              onPress={() => navigation.navigate('RecordForm', {id})}
+            />
+          )}
+          {isReadyToAsk && (
+            <Button
+              label={t('record.askToPublish')}
+              onPress={() => navigation.navigate('AskToPublish', {id})}
+            />
+          )}
         </Footer>
       )}
     </>
