@@ -1,7 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ToastProvider} from 'react-native-toast-notifications';
 import {Text} from '../components/Text.jsx';
 import {ToastContext} from '../hooks/useToast.js';
 import {GUTTER, colours, radii} from '../theme/index.js';
@@ -35,25 +34,15 @@ export function Toasts({children}) {
 
   return (
     <ToastContext value={show}>
-      <ToastProvider
-        duration={3000}
-        offsetTop={insets.top + 8}
-        offsetBottom={insets.bottom + HEIGHT_ABOVE_BARS}
-        renderToast={Toast}>
-        {children}
-      </ToastProvider>
-      {toast && (
-        <Toast
-          message={toast.message}
-          place={{position: 'absolute', ...place}}
-        />
-      )}
+      {children}
+      {toast && <Toast message={toast.message} place={place} />}
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
+    position: 'absolute',
     alignSelf: 'center',
     pointerEvents: 'none',
     maxWidth: 296,
