@@ -50,9 +50,14 @@ test('booking and appointments', async ({world, openPhone, locale}) => {
 test.describe('without sample data', () => {
   test.use({hasSampleData: false});
 
-  test('appointment states and long names', async ({world, openPhone}) => {
+  test('appointment states and long names', async ({
+    world,
+    openPhone,
+    locale,
+  }) => {
     const customer = await world.make.customer({
       displayName: 'Anastasia Wellington',
+      language: locale,
     });
     const phone = await openPhone();
     const {t} = phone;

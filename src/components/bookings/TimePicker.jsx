@@ -9,13 +9,12 @@ import {END_OF_DAY} from '@gyeol/domain/schedule';
 import {useState} from 'react';
 import {useNow} from '../../hooks/useNow.js';
 import {useWords} from '../../hooks/useWords.js';
-import {Chip} from '../controls/Chip.jsx';
 import {DayCalendar} from '../controls/DayCalendar.jsx';
 import {Hint} from '../Hint.jsx';
-import {Columns, inRowsOf} from '../layout/Columns.jsx';
 import {Section} from '../layout/Section.jsx';
 import {EmptyState} from '../states/EmptyState.jsx';
 import {Loaded} from '../states/Loaded.jsx';
+import {TimeGrid} from './TimeGrid.jsx';
 
 const TIMES_A_ROW = 4;
 const PARTS_OF_DAY = {
@@ -55,6 +54,7 @@ function Times({
     );
   }
   const times = openTimesOn(day, week, now);
+  const isFree = time => timesOn(day).includes(time);
 
   function pickDay(next) {
     setPickedDay(next);
@@ -93,30 +93,23 @@ function Times({
           />
         ))}
       {Object.entries(PARTS_OF_DAY).map(([part, [from, to]]) => {
-        const rows = inRowsOf(
-          TIMES_A_ROW,
-          times.filter(
-            time => minuteOfDay(time) >= from && minuteOfDay(time) < to,
-          ),
+        const inPart = times.filter(
+          time => minuteOfDay(time) >= from && minuteOfDay(time) < to,
         );
         return (
-          rows.flat().some(time => timesOn(day).includes(time)) && (
+          inPart.some(isFree) && (
             <Section key={part} title={t(`booking.parts.${part}`)}>
-              {rows.map(row => (
-                <Columns key={row[0]} count={TIMES_A_ROW} gap={8}>
-                  {row.map(time => (
-                    <Chip
-                      key={time}
-                      role="radio"
-                      solid
-                      label={format.time(time)}
-                      isOn={chosen.includes(time)}
-                      disabled={!timesOn(day).includes(time)}
-                      onPress={() => onPick(time)}
-                    />
-                  ))}
-                </Columns>
-              ))}
+              <TimeGrid
+                times={inPart}
+                columns={TIMES_A_ROW}
+                gap={8}
+                chipOf={time => ({
+                  label: format.time(time),
+                  isOn: chosen.includes(time),
+                  disabled: !isFree(time),
+                  onPress: () => onPick(time),
+                })}
+              />
             </Section>
           )
         );

@@ -6,24 +6,30 @@ import {Card} from '../layout/Card.jsx';
 import {MediaRow} from '../layout/MediaRow.jsx';
 import {RatingBadge} from './RatingBadge.jsx';
 
-export function DesignerLink({designer}) {
+export function DesignerRow({designer, end}) {
   const {language} = useWords();
+  return (
+    <MediaRow
+      photoUrl={designer.photoUrl}
+      icon="person-outline"
+      photoWidth={36}
+      title={designer.displayName}
+      lines={[placeOf(designer, language)]}
+      end={
+        <>
+          {'ratingAvg' in designer && <RatingBadge of={designer} />}
+          {end}
+        </>
+      }
+    />
+  );
+}
+
+export function DesignerLink({designer}) {
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('Designer', {id: designer.id})}>
-      <MediaRow
-        photoUrl={designer.photoUrl}
-        icon="person-outline"
-        photoWidth={36}
-        title={designer.displayName}
-        lines={[placeOf(designer, language)]}
-        end={
-          <>
-            {'ratingAvg' in designer && <RatingBadge of={designer} />}
-            <Chevron />
-          </>
-        }
-      />
+      <DesignerRow designer={designer} end={<Chevron />} />
     </Card>
   );
 }

@@ -9,15 +9,13 @@ import {Banner} from '../../components/Banner.jsx';
 import {Button} from '../../components/controls/Button.jsx';
 import {toggled} from '../../components/controls/Choices.jsx';
 import {OptionCard} from '../../components/controls/OptionCard.jsx';
-import {RatingBadge} from '../../components/designers/RatingBadge.jsx';
+import {DesignerRow} from '../../components/designers/DesignerLink.jsx';
 import {Body} from '../../components/layout/Body.jsx';
 import {Footer} from '../../components/layout/Footer.jsx';
-import {MediaRow} from '../../components/layout/MediaRow.jsx';
 import {Section} from '../../components/layout/Section.jsx';
 import {EmptyState} from '../../components/states/EmptyState.jsx';
 import {useFeedback} from '../../hooks/useFeedback.js';
 import {useWords} from '../../hooks/useWords.js';
-import {placeOf} from '../../i18n/phrases.js';
 
 export function ServicesStep({
   designer,
@@ -47,14 +45,7 @@ export function ServicesStep({
   return (
     <>
       <Body>
-        <MediaRow
-          photoUrl={designer.photoUrl}
-          icon="person-outline"
-          photoWidth={42}
-          title={designer.displayName}
-          lines={[placeOf(designer, language)]}
-          end={<RatingBadge of={designer} />}
-        />
+        <DesignerRow designer={designer} />
         {hasLostService && (
           <Banner
             tone="waiting"

@@ -1,7 +1,6 @@
 import {SLOT_MINUTES} from '@gyeol/domain/free-time';
-import {Chip} from '../../components/controls/Chip.jsx';
+import {TimeGrid} from '../../components/bookings/TimeGrid.jsx';
 import {PickerBox} from '../../components/forms/PickerBox.jsx';
-import {Columns, inRowsOf} from '../../components/layout/Columns.jsx';
 import {Row} from '../../components/layout/Row.jsx';
 import {Stack} from '../../components/layout/Stack.jsx';
 import {Sheet} from '../../components/overlays/Sheet.jsx';
@@ -23,22 +22,16 @@ function ClockSheet({label, value, earliest, latest, onChange, onClose}) {
   }
   return (
     <Sheet title={label} onClose={onClose}>
-      <Stack gap={4}>
-        {inRowsOf(TIMES_A_ROW, minutes).map(row => (
-          <Columns key={row[0]} count={TIMES_A_ROW} gap={4}>
-            {row.map(minute => (
-              <Chip
-                key={minute}
-                role="radio"
-                solid
-                label={format.clock(minute)}
-                isOn={minute === value}
-                onPress={() => pick(minute)}
-              />
-            ))}
-          </Columns>
-        ))}
-      </Stack>
+      <TimeGrid
+        times={minutes}
+        columns={TIMES_A_ROW}
+        gap={4}
+        chipOf={minute => ({
+          label: format.clock(minute),
+          isOn: minute === value,
+          onPress: () => pick(minute),
+        })}
+      />
     </Sheet>
   );
 }
