@@ -1,4 +1,5 @@
 import {SLOT_MINUTES} from '@gyeol/domain/free-time';
+import {useWindowDimensions} from 'react-native';
 import {TimeGrid} from '../../components/bookings/TimeGrid.jsx';
 import {PickerBox} from '../../components/forms/PickerBox.jsx';
 import {Row} from '../../components/layout/Row.jsx';
@@ -8,10 +9,11 @@ import {Text} from '../../components/Text.jsx';
 import {useOverlays} from '../../hooks/useOverlays.js';
 import {useWords} from '../../hooks/useWords.js';
 
-const TIMES_A_ROW = 6;
+const ROOM_FOR_SIX_COLUMNS = 360;
 
 function ClockSheet({label, value, earliest, latest, onChange, onClose}) {
   const {format} = useWords();
+  const {width, fontScale} = useWindowDimensions();
   const minutes = Array.from(
     {length: (latest - earliest) / SLOT_MINUTES + 1},
     (_, index) => earliest + index * SLOT_MINUTES,
@@ -24,7 +26,7 @@ function ClockSheet({label, value, earliest, latest, onChange, onClose}) {
     <Sheet title={label} onClose={onClose}>
       <TimeGrid
         times={minutes}
-        columns={TIMES_A_ROW}
+        columns={width / fontScale >= ROOM_FOR_SIX_COLUMNS ? 6 : 4}
         gap={4}
         chipOf={minute => ({
           label: format.clock(minute),

@@ -18,6 +18,7 @@ import {useUnblock} from './useUnblock.js';
 import {VisitBlock} from './VisitBlock.jsx';
 
 const isShort = ({from, to}) => to - from <= SLOT_MINUTES;
+const isLong = ({from, to}) => to - from >= 4 * SLOT_MINUTES;
 
 function ClosedDay({dayOff}) {
   const {t} = useWords();
@@ -104,6 +105,7 @@ export function DayTimeline({day}) {
                   ({bookingId}) => bookingId === booking.id,
                 )}
                 isShort={isShort(span)}
+                isLong={isLong(span)}
                 isNarrow={span.lanes > 1}
               />
             ) : (

@@ -22,7 +22,7 @@ const GROUNDS = {
   no_show: 'cautionTint',
 };
 
-export function VisitBlock({booking, caution, isShort, isNarrow}) {
+export function VisitBlock({booking, caution, isShort, isLong, isNarrow}) {
   const {t, format} = useWords();
   const navigation = useNavigation();
   const now = useNow();
@@ -47,7 +47,7 @@ export function VisitBlock({booking, caution, isShort, isNarrow}) {
         onPress={() => navigation.navigate('Appointment', {id})}
         style={[styles.details, isShort && styles.short]}>
         <Stack grow gap={0}>
-          <Text kind="strong" lines={1}>
+          <Text kind="strong" lines={isLong ? 3 : 1}>
             {title}
           </Text>
           <Text kind="small" colour="body" lines={1}>
