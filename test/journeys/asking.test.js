@@ -1,4 +1,5 @@
 import {expect, test} from '../support/browser/fixtures.js';
+import {breakApi} from '../support/browser/outage.js';
 import {isOn, tapEach} from '../support/browser/talking.js';
 
 async function newestThreadOf(customer) {
@@ -31,6 +32,10 @@ test('acceptance 5: a second reference and a fourth own photo are blocked with a
   await phone.sees('Use at least 10 characters.');
   await tapEach(phone, 'Back', 'Keep editing');
   await phone.fill('Your question', 'Would this perm hold on me?');
+  const mend = await breakApi(phone, world, 'failing', /^\/consultations$/);
+  await phone.tap('Send question');
+  await phone.sees('Something went wrong on our side.');
+  await mend();
   await phone.tap('Send question');
   await phone.sees('Waiting for an answer');
   expect(await newestThreadOf(jiwoo)).toMatchObject({

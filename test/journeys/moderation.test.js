@@ -1,5 +1,5 @@
 import {expect, test} from '../support/browser/fixtures.js';
-import {signInThroughScreens} from '../support/browser/sign-in.js';
+import {proveEmail} from '../support/browser/joining.js';
 import {mailTo, openCard, tapEach} from '../support/browser/talking.js';
 import {fixturePath} from '../support/client.js';
 import {report, targetOf} from '../support/moderating.js';
@@ -93,7 +93,7 @@ test('a suspended designer reads why, writes to us, and is let back in', async (
   });
 
   await world.settle();
-  await signInThroughScreens(phone, world, dana.email);
+  await proveEmail(phone, world, dana.email);
   await phone.sees('Your account is suspended');
   await phone.sees('The photos are someone else’s.');
   await tapEach(phone, 'Contact Us', 'Write to us', 'Send');

@@ -1,12 +1,11 @@
 import {expect, test} from '../support/browser/fixtures.js';
-import {passIdentityPage} from '../support/browser/joining.js';
-import {signInThroughScreens} from '../support/browser/sign-in.js';
+import {passIdentityPage, proveEmail} from '../support/browser/joining.js';
 import {openCard, tapEach} from '../support/browser/talking.js';
 
 test.use({hasSampleData: false});
 
 async function signUp(world, phone) {
-  await signInThroughScreens(phone, world, 'haneul@test.example');
+  await proveEmail(phone, world, 'haneul@test.example');
   await passIdentityPage(phone);
   await phone.fill('Display name', 'Haneul');
   await openCard(phone, phone.t('signIn.roleNotes.designer'));

@@ -1,6 +1,6 @@
 import {expect, test} from '../support/browser/fixtures.js';
+import {proveEmail} from '../support/browser/joining.js';
 import {breakApi} from '../support/browser/outage.js';
-import {signInThroughScreens} from '../support/browser/sign-in.js';
 import {isOn, mailTo, openCard, tapEach} from '../support/browser/talking.js';
 import {QUESTION, answer, ask} from '../support/consulting.js';
 
@@ -99,7 +99,8 @@ test('deletion says what it cancels, can be undone, and is final after 7 days', 
     status: 'cancelled',
   });
 
-  await signInThroughScreens(phone, world, mina.email);
+  await world.settle();
+  await proveEmail(phone, world, mina.email);
   await phone.sees('It goes for good on Thu 21 Jan');
   await tapEach(
     phone,

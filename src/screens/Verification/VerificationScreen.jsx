@@ -20,13 +20,14 @@ import {
 } from '../../queries/designers.js';
 
 function VerificationForm({profile}) {
-  const {t} = useWords();
+  const {t, format} = useWords();
   const {legalName} = useAccount();
   const finish = useSavedAndBack();
   const [submit] = useSubmitVerificationMutation();
   const form = useForm({
     initial: {
       ...salonOf(profile),
+      phone: format.phone(profile.phone),
       licencePhotoId: entriesOf([profile.licencePhotoUrl]),
     },
     rules: {...SALON_FIELDS, licencePhotoId: photoIdField({required: true})},
