@@ -13,13 +13,9 @@ const pageOf = (list, {cursor: [start] = [0], limit}) => ({
     start + limit < list.length ? encodeCursor([start + limit]) : null,
 });
 
-export async function listStyles(ctx, {category, withVideo, ...page}) {
-  const {trending, videos} = await readCatalogue(ctx);
-  const list = withVideo ? videos : trending;
-  return pageOf(
-    category ? list.filter(style => style.category === category) : list,
-    page,
-  );
+export async function listStyles(ctx, {category = 'all', withVideo, ...page}) {
+  const {styleLists, videoLists} = await readCatalogue(ctx);
+  return pageOf((withVideo ? videoLists : styleLists)[category], page);
 }
 
 export const readStyle = async (ctx, id) =>

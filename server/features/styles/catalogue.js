@@ -22,6 +22,16 @@ export const markCatalogueChanged = (tx, changes = {}) =>
       set: {...changes, version: sql`${catalogueState.version} + 1`},
     });
 
+const byCategory = all => ({
+  all,
+  ...Object.fromEntries(
+    SERVICE_TYPES.map(type => [
+      type,
+      all.filter(({category}) => category === type),
+    ]),
+  ),
+});
+
 async function load(db) {
   const [state] = await db.select().from(catalogueState);
   const rows = await db
@@ -33,7 +43,8 @@ async function load(db) {
   const videos = trending.filter(style => style.videoUrl);
   return {
     trending,
-    videos,
+    styleLists: byCategory(trending),
+    videoLists: byCategory(videos),
     videoCategories: SERVICE_TYPES.flatMap(category => {
       const cover = videos.find(style => style.category === category);
       return cover
