@@ -1,9 +1,10 @@
-import {randomUUID} from 'node:crypto';
+import {hash, randomUUID} from 'node:crypto';
 import {isAdult} from '@gyeol/domain/age';
 import {and, eq} from 'drizzle-orm';
 import {inTransaction} from '../../db/connect.js';
 import {consultations} from '../../db/schema/consultations.js';
 import {forbidden, found, notFound} from '../../http/problems.js';
+import {lockActiveAccount} from '../accounts/account.js';
 import {areBlocked} from '../accounts/blocks.js';
 import {isFindable} from '../designers/profile-access.js';
 import {setPhotos} from '../media/attach-photos.js';
@@ -20,8 +21,18 @@ async function checkMayAsk(db, customer, designerId) {
   }
 }
 
-export async function askQuestion(ctx, customer, {reference, ...draft}) {
-  const id = randomUUID();
+// Photos, scraps and reports find their subject by id alone, so a caller who
+// chose a question's own id could make it stand for someone else's thing.
+const idMadeFrom = (...parts) =>
+  hash('sha256', JSON.stringify(parts)).replace(
+    /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
+    '$1-$2-8$3-8$4-$5',
+  );
+
+const isAsked = async (db, id) =>
+  (await db.$count(consultations, eq(consultations.id, id))) > 0;
+
+async function saveQuestion(ctx, customer, id, {reference, ...draft}) {
   const now = ctx.clock.now();
   if (draft.designerId) {
     await checkMayAsk(ctx.db, customer, draft.designerId);
@@ -33,6 +44,11 @@ export async function askQuestion(ctx, customer, {reference, ...draft}) {
   );
 
   await inTransaction(ctx.db, async tx => {
+    await lockActiveAccount(tx, customer.id);
+    // Its twin may have landed while this one waited for the lock.
+    if (await isAsked(tx, id)) {
+      return;
+    }
     const referencePhotoId = pictureToCopy
       ? await copyAsReference(tx, now, pictureToCopy, customer.id)
       : reference?.photoId;
@@ -57,6 +73,18 @@ export async function askQuestion(ctx, customer, {reference, ...draft}) {
       kind: 'consultation_asked',
     });
   });
+}
+
+// The same draft under the same id from the app is one question.
+export async function askQuestion(
+  ctx,
+  customer,
+  {id: chosenId = randomUUID(), ...draft},
+) {
+  const id = idMadeFrom(customer.id, chosenId, draft);
+  if (!(await isAsked(ctx.db, id))) {
+    await saveQuestion(ctx, customer, id, draft);
+  }
   return readThread(ctx, customer, id);
 }
 

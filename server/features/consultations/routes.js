@@ -60,10 +60,12 @@ export const routes = [
     handle: (ctx, {user, query}) => listOpen(ctx, user, query),
   }),
   route('POST /consultations', {
-    summary: 'Ask one designer, or all',
+    summary:
+      'Ask one designer, or all; sent again with the same id, it lands once',
     access: 'customer',
     limit: 'posts',
     body: z.object({
+      id: id.optional(),
       question: field(QUESTION),
       ownPhotoIds: setOf(id, {max: MOST_OWN_PHOTOS}).default([]),
       reference: reference.nullish(),

@@ -1,5 +1,7 @@
 import {isAdult} from '@gyeol/domain/age';
 import {MOST_OWN_PHOTOS, QUESTION} from '@gyeol/domain/consultations';
+import {useState} from 'react';
+import {v4 as uuid} from 'uuid';
 import {Banner} from '../../components/Banner.jsx';
 import {ChoiceField} from '../../components/forms/ChoiceField.jsx';
 import {FormPage} from '../../components/forms/FormPage.jsx';
@@ -58,6 +60,8 @@ export function NewConsultationScreen({navigation, route: {params}}) {
   const {designerId = null, styleId, lookbookItemId} = params ?? {};
   const names = useAudience(designerId);
   const [ask] = useAskMutation();
+  // Sent with every try, so that one whose answer was lost is not asked twice.
+  const [draftId] = useState(() => uuid());
   const form = useForm({
     initial: {
       question: '',
@@ -75,6 +79,7 @@ export function NewConsultationScreen({navigation, route: {params}}) {
     async onSubmit({photoId, savedLook, ...values}) {
       const {id} = await ask({
         ...values,
+        id: draftId,
         reference: photoId ? {photoId} : savedLook,
       }).unwrap();
       navigation.replace('Thread', {id});
