@@ -26,4 +26,6 @@ export const moderateAnswer = moderate(answers, {
   previewPhotoId: null,
   previewStatus: 'none',
 });
-export const moderateMessage = moderate(messages);
+// It has no pictures, and its sender chose its id, which may be another thing's too.
+export const moderateMessage = (tx, id, moderation) =>
+  tx.update(messages).set({moderation}).where(eq(messages.id, id));

@@ -5,12 +5,13 @@ import {isOpenReport, reports} from '../../db/schema/moderation.js';
 import {findStanding, seesOwnPhotos, seesReference} from './standing.js';
 
 // A moderator's own report opens no private photo to her.
-const readOthersReports = preparedQuery((db, userId, targetId) =>
+const readOthersReports = preparedQuery((db, userId, targetType, targetId) =>
   db
     .select({id: reports.id})
     .from(reports)
     .where(
       and(
+        eq(reports.targetType, targetType),
         eq(reports.targetId, targetId),
         isOpenReport,
         sql`${reports.reporterId} is distinct from ${userId}`,
@@ -18,15 +19,15 @@ const readOthersReports = preparedQuery((db, userId, targetId) =>
     ),
 );
 
-export const isReportedTo = async (db, user, targetId) =>
+export const isReportedTo = async (db, user, {targetType, targetId}) =>
   user.role === 'admin' &&
-  (await readOthersReports(db, user.id, targetId)).length > 0;
+  (await readOthersReports(db, user.id, targetType, targetId)).length > 0;
 
 // Besides the customer, who owns all three kinds.
 export const photoRules = {
   consultation: async ({db}, user, {subjectId}) =>
     seesOwnPhotos(await findStanding(db, user, subjectId)) ||
-    isReportedTo(db, user, subjectId),
+    isReportedTo(db, user, {targetType: 'consultation', targetId: subjectId}),
 
   reference: async ({db}, user, {subjectId}) =>
     seesReference(await findStanding(db, user, subjectId)),
@@ -38,6 +39,6 @@ export const photoRules = {
       .where(and(eq(answers.id, subjectId), eq(answers.designerId, user.id)));
     return own
       ? seesReference(await findStanding(db, user, own.consultationId))
-      : isReportedTo(db, user, subjectId);
+      : isReportedTo(db, user, {targetType: 'answer', targetId: subjectId});
   },
 };

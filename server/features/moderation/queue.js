@@ -84,7 +84,7 @@ export async function readCase(ctx, moderator, target) {
   );
   const first = found(open);
   const content = await findTarget(ctx.db, target);
-  if (content && !(await isReportedTo(ctx.db, moderator, target.targetId))) {
+  if (content && !(await isReportedTo(ctx.db, moderator, target))) {
     content.signedPhotoIds = [];
   }
   return {
