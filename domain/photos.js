@@ -23,6 +23,12 @@ export const publicPhotoUrl = id => (id ? `/media/public/${id}` : null);
 
 export const privatePhotoUrl = id => (id ? `/media/private/${id}` : null);
 
+export const withPhotoUrl = thing => ({
+  ...thing,
+  photoId: undefined,
+  photoUrl: publicPhotoUrl(thing.photoId),
+});
+
 export function readPhotoUrl(url) {
   const [, , access, id] = url.split(/[/?]/);
   return {access, id};

@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {setProfile} from '../../server/features/designers/change-designer.js';
 import {assertRefused} from '../support/client.js';
+import {answer, ask} from '../support/consulting.js';
 import {addStyle} from '../support/styles.js';
 import {listed, statusOf} from '../support/visits.js';
 import {worldForFile} from '../support/world-for-file.js';
@@ -108,4 +109,20 @@ test('what was since retired, deleted or hidden stays listed as unavailable', as
     null,
   ]);
   assert.deepEqual(await listed(customer, '/scraps', 'target'), [null, null]);
+});
+
+test('a scrapped question keeps its asker’s name blanked', async () => {
+  const question = await ask(await make.customer({displayName: 'Minji'}), {
+    question: 'Minji here. Would a perm suit me?',
+    isPublic: true,
+  });
+  await answer(await make.designer(), question);
+  const reader = await make.customer();
+  const {target} = await reader.put(`/scraps/consultation/${question.id}`);
+  assert.deepEqual(target, {
+    question: '… here. Would a perm suit me?',
+    answerCount: 1,
+    photoUrl: null,
+  });
+  assert.deepEqual(await listed(reader, '/scraps', 'target'), [target]);
 });

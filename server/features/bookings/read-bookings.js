@@ -1,4 +1,4 @@
-import {publicPhotoUrl} from '@gyeol/domain/photos';
+import {publicPhotoUrl, withPhotoUrl} from '@gyeol/domain/photos';
 import {and, eq, gt, not, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {pagedList} from '../../db/paged-list.js';
@@ -59,11 +59,7 @@ export const presentBooking = ({
   ...booking
 }) =>
   Object.assign(booking, {
-    designer: designer && {
-      ...designer,
-      photoId: undefined,
-      photoUrl: publicPhotoUrl(designer.photoId),
-    },
+    designer: designer && withPhotoUrl(designer),
     look: presentLook(lookTitle, lookPhotoId),
   });
 

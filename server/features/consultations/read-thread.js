@@ -1,5 +1,5 @@
 import {canStartAt} from '@gyeol/domain/free-time';
-import {publicPhotoUrl} from '@gyeol/domain/photos';
+import {withPhotoUrl} from '@gyeol/domain/photos';
 import {and, eq, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {given, prepared} from '../../db/prepared.js';
@@ -85,11 +85,7 @@ function presentAnswer(
   const isShown = answer.moderation === 'visible';
   return {
     ...withoutHiddenText(answer),
-    designer: designer && {
-      ...designer,
-      photoId: undefined,
-      photoUrl: publicPhotoUrl(designer.photoId),
-    },
+    designer: designer && withPhotoUrl(designer),
     previewImageUrl: isShown ? signedPhotoUrl(ctx, previewPhotoId) : null,
     messages: answer.messages.map(withoutHiddenText),
     suggestions: isShown

@@ -1,4 +1,4 @@
-import {publicPhotoUrl} from '@gyeol/domain/photos';
+import {publicPhotoUrl, withPhotoUrl} from '@gyeol/domain/photos';
 import {and, eq, ne} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {pagedList} from '../../db/paged-list.js';
@@ -104,11 +104,7 @@ export async function readWork(ctx, req, workId) {
     ...presentTile(work),
     photoUrls: work.photoIds.map(publicPhotoUrl),
     beforePhotoUrl: publicPhotoUrl(beforePhotoId),
-    designer: {
-      ...designer,
-      photoId: undefined,
-      photoUrl: publicPhotoUrl(designer.photoId),
-    },
+    designer: withPhotoUrl(designer),
     review:
       work.verifiedBookingId &&
       (await findReviewOfVisit(ctx.db, work.verifiedBookingId)),

@@ -1,4 +1,5 @@
-import {publicPhotoUrl} from '@gyeol/domain/photos';
+import {withoutName} from '@gyeol/domain/names';
+import {withPhotoUrl} from '@gyeol/domain/photos';
 import {MOST_SAVED, SCRAP_TYPES} from '@gyeol/domain/saved';
 import {and, eq, getTableColumns, sql} from 'drizzle-orm';
 import {inTransaction} from '../../db/connect.js';
@@ -20,14 +21,16 @@ const selectScraps = db =>
     })
     .from(scraps);
 
+// A scrapped question reads as it does in Advice.
+const presentTarget = ({askerName, ...target}) =>
+  withPhotoUrl(
+    askerName
+      ? {...target, question: withoutName(target.question, askerName)}
+      : target,
+  );
+
 const presentScrap = ({target, ...scrap}) =>
-  Object.assign(scrap, {
-    target: target && {
-      ...target,
-      photoId: undefined,
-      photoUrl: publicPhotoUrl(target.photoId),
-    },
-  });
+  Object.assign(scrap, {target: target && presentTarget(target)});
 
 const readPage = pagedList(db => ({
   query: selectScraps(db),

@@ -26,6 +26,7 @@ export const SUBJECTS = {
     where users.id = ${id} and ${isVisibleDesigner})`,
 
   consultation: id => sql`(
-    select json_build_object('question', question, 'answerCount', answer_count)
+    select json_build_object('question', question, 'answerCount', answer_count,
+      'askerName', (select display_name from users where users.id = consultations.customer_id))
     from consultations where consultations.id = ${id} and ${isReadableAdvice})`,
 };
