@@ -1,6 +1,6 @@
 import {dayOf} from './korean-time.js';
 
-export const MINIMUM_AGE = 14;
+const MINIMUM_AGE = 14;
 const ADULT_AGE = 19;
 
 // Comparing "MM-DD" as text ages a 29 February birth on 1 March in common years.

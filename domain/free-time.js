@@ -14,7 +14,7 @@ import {
 export const SLOT_MINUTES = 30;
 export const SLOT = SLOT_MINUTES * MINUTE;
 export const LEAD_TIME = HOUR;
-export const HORIZON = 12 * WEEK;
+const HORIZON = 12 * WEEK;
 
 const SLOTS_A_DAY = DAY / SLOT;
 const THURSDAY = 4;

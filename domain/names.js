@@ -13,3 +13,6 @@ export function withoutName(text, name) {
     '…',
   );
 }
+
+export const withoutNamesOf = ({legalName, displayName}, text) =>
+  withoutName(withoutName(text, legalName), displayName);

@@ -10,7 +10,7 @@ export class Problem extends Error {
 }
 
 export const unauthorised = code => new Problem(401, code);
-export const forbidden = (code, details) => new Problem(403, code, details);
+export const forbidden = code => new Problem(403, code);
 export const notFound = (code = 'not_found') => new Problem(404, code);
 export const conflict = (code, details) => new Problem(409, code, details);
 
@@ -20,8 +20,8 @@ export const invalidFields = errors =>
     errors,
   });
 
-export const invalid = (field, code = 'invalid', limits) =>
-  invalidFields([{field, code, ...limits}]);
+export const invalid = (field, code = 'invalid') =>
+  invalidFields([{field, code}]);
 
 // The only row of a result, or a 404.
 export function found([row]) {

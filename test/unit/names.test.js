@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {withoutName} from '@gyeol/domain/names';
+import {withoutName, withoutNamesOf} from '@gyeol/domain/names';
 
 for (const [name, text, expected] of [
   ['민지', '김민지님은 민지 씨', '김…님은 … 씨'],
@@ -12,3 +12,8 @@ for (const [name, text, expected] of [
     assert.equal(withoutName(text, name), expected);
   });
 }
+
+test('a legal name goes whole, also when it holds the display name', () => {
+  const person = {legalName: '김민지', displayName: '민지'};
+  assert.equal(withoutNamesOf(person, '김민지님은 민지 씨'), '…님은 … 씨');
+});

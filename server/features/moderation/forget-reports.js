@@ -1,4 +1,4 @@
-import {withoutName} from '@gyeol/domain/names';
+import {withoutNamesOf} from '@gyeol/domain/names';
 import {and, eq, ne, or, sql} from 'drizzle-orm';
 import {reports} from '../../db/schema/moderation.js';
 
@@ -18,17 +18,23 @@ const mayName = userId =>
 
 // Call it while her posts still exist. A review outlives its author, so reports
 // on it still need their decision, as do the reports that she made.
-export async function forgetReportsOn(tx, {id, displayName, legalName}) {
+export async function forgetReportsOn(tx, user) {
   await tx
     .delete(reports)
-    .where(and(eq(reports.authorId, id), ne(reports.targetType, 'review')));
+    .where(
+      and(eq(reports.authorId, user.id), ne(reports.targetType, 'review')),
+    );
 
-  const unnamed = text =>
-    withoutName(withoutName(text, legalName), displayName);
-  for (const report of await tx.select().from(reports).where(mayName(id))) {
+  for (const report of await tx
+    .select()
+    .from(reports)
+    .where(mayName(user.id))) {
     await tx
       .update(reports)
-      .set({quote: unnamed(report.quote), note: unnamed(report.note)})
+      .set({
+        quote: withoutNamesOf(user, report.quote),
+        note: withoutNamesOf(user, report.note),
+      })
       .where(eq(reports.id, report.id));
   }
 }

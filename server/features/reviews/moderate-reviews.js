@@ -1,4 +1,4 @@
-import {withoutName} from '@gyeol/domain/names';
+import {withoutNamesOf} from '@gyeol/domain/names';
 import {eq} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
 import {reviews} from '../../db/schema/reviews.js';
@@ -48,18 +48,19 @@ export async function deleteReviewsOf(tx, designerId) {
 }
 
 // She may have signed her review, and designers often greet her in their reply.
-export async function anonymiseReviews(tx, {id, legalName, displayName}) {
-  const unnamed = text =>
-    [legalName, displayName].filter(Boolean).reduce(withoutName, text);
+export async function anonymiseReviews(tx, author) {
   const written = await tx
     .update(reviews)
     .set({...NO_TRAITS, photoIds: [], customerId: null})
-    .where(eq(reviews.customerId, id))
+    .where(eq(reviews.customerId, author.id))
     .returning(pick(reviews, 'id text reply'));
   for (const review of written) {
     await tx
       .update(reviews)
-      .set({text: unnamed(review.text), reply: unnamed(review.reply)})
+      .set({
+        text: withoutNamesOf(author, review.text),
+        reply: withoutNamesOf(author, review.reply),
+      })
       .where(eq(reviews.id, review.id));
   }
 }

@@ -35,7 +35,7 @@ export async function noteView(ctx, user, styleId) {
 const meaningOf = text => queryWords(text).sort().join(' ');
 
 export async function noteSearch(ctx, user, q) {
-  // A search with no word in it, such as "???", finds everyone.
+  // A blank search finds everyone, and is no term.
   const meaning = meaningOf(q);
   if (meaning && (await countDesigners(ctx, {q})).total > 0) {
     const row = {
