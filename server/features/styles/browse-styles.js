@@ -34,10 +34,7 @@ export async function recommendStyles({db}, customer, page) {
   // There are only so many kinds of hair, so each is ranked once a version.
   const kindOfHair = JSON.stringify(profile);
   if (!rankings.has(kindOfHair)) {
-    rankings.set(
-      kindOfHair,
-      rankStyles(trending, profile).slice(0, MOST_RECOMMENDED),
-    );
+    rankings.set(kindOfHair, rankStyles(trending, profile, MOST_RECOMMENDED));
   }
   const {items, nextCursor} = pageOf(rankings.get(kindOfHair), page);
   return {
