@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {rankStyles} from '@gyeol/domain/recommend';
+import {rankerOf} from '@gyeol/domain/recommend';
 
 const HER = {
   gender: 'female',
@@ -54,7 +54,7 @@ const WORKED_CASES = [
 
 for (const [name, profile, subject, score] of WORKED_CASES) {
   test(`the score is ${score} for ${name}`, () => {
-    const ranked = rankStyles([subject, style('male', '', 80)], profile);
+    const ranked = rankerOf([subject, style('male', '', 80)])(profile);
     assert.equal(ranked.find(entry => entry.style === subject).score, score);
   });
 }
@@ -66,7 +66,7 @@ test('with no trend at all, equal styles keep their order', () => {
     style('female', '', 0),
   ];
   assert.deepEqual(
-    rankStyles(styles, HER).map(entry => [entry.style.genderFit, entry.score]),
+    rankerOf(styles)(HER).map(entry => [entry.style.genderFit, entry.score]),
     [
       ['any', 2],
       ['female', 2],

@@ -1,4 +1,3 @@
-import {rankStyles} from '@gyeol/domain/recommend';
 import {sql} from 'drizzle-orm';
 import {given, preparedRow} from '../../db/prepared.js';
 import {encodeCursor} from '../../http/paging.js';
@@ -30,11 +29,11 @@ const readBasis = preparedRow({
 
 export async function recommendStyles({db}, customer, page) {
   const {version, profile} = await readBasis(db, {userId: customer.id});
-  const {trending, rankings} = await catalogueAt(db, version);
+  const {rank, rankings} = await catalogueAt(db, version);
   // There are only so many kinds of hair, so each is ranked once a version.
   const kindOfHair = JSON.stringify(profile);
   if (!rankings.has(kindOfHair)) {
-    rankings.set(kindOfHair, rankStyles(trending, profile, MOST_RECOMMENDED));
+    rankings.set(kindOfHair, rank(profile, MOST_RECOMMENDED));
   }
   const {items, nextCursor} = pageOf(rankings.get(kindOfHair), page);
   return {

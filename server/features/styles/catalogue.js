@@ -2,8 +2,9 @@
 // and checks one version number for each request.
 import {SERVICE_TYPES} from '@gyeol/domain/hair';
 import {publicPhotoUrl} from '@gyeol/domain/photos';
+import {rankerOf} from '@gyeol/domain/recommend';
 import {desc, isNull, sql} from 'drizzle-orm';
-import {preparedRow} from '../../db/prepared.js';
+import {preparedQuery, preparedRow} from '../../db/prepared.js';
 import {catalogueState, styles} from '../../db/schema/styles.js';
 
 export const presentStyle = ({photoIds, videoId, ...style}) => ({
@@ -22,6 +23,8 @@ export const markCatalogueChanged = (tx, changes = {}) =>
       set: {...changes, version: sql`${catalogueState.version} + 1`},
     });
 
+const byId = list => new Map(list.map(style => [style.id, style]));
+
 const byCategory = all => ({
   all,
   ...Object.fromEntries(
@@ -32,17 +35,43 @@ const byCategory = all => ({
   ),
 });
 
-async function load(db) {
-  const [state] = await db.select().from(catalogueState);
-  const rows = await db
-    .select()
+// xmin is the transaction that last wrote a row, so it moves with every change.
+const readRevisions = preparedQuery(db =>
+  db
+    .select({id: styles.id, revision: sql`xmin`})
     .from(styles)
     .where(isNull(styles.retiredAt))
-    .orderBy(desc(styles.trendScore), styles.createdAt, styles.id);
-  const trending = rows.map(presentStyle);
+    .orderBy(desc(styles.trendScore), styles.createdAt, styles.id),
+);
+
+const readRows = preparedQuery((db, ids) =>
+  db
+    .select()
+    .from(styles)
+    .where(sql`${styles.id} = any(${ids}::uuid[])`),
+);
+
+const NOTHING_HELD = {revisions: new Map(), byId: new Map()};
+
+// A few scores move each minute, so only the styles that changed are read again.
+async function readTrending(db, previous) {
+  const listed = await readRevisions(db);
+  const changedIds = listed
+    .filter(({id, revision}) => previous.revisions.get(id) !== revision)
+    .map(({id}) => id);
+  const changed = byId((await readRows(db, changedIds)).map(presentStyle));
+  return {
+    revisions: new Map(listed.map(({id, revision}) => [id, revision])),
+    trending: listed.map(({id}) => changed.get(id) ?? previous.byId.get(id)),
+  };
+}
+
+async function load(db, previous = NOTHING_HELD) {
+  const [state] = await db.select().from(catalogueState);
+  const {revisions, trending} = await readTrending(db, await previous);
   const videos = trending.filter(style => style.videoUrl);
   return {
-    trending,
+    revisions,
     styleLists: byCategory(trending),
     videoLists: byCategory(videos),
     videoCategories: SERVICE_TYPES.flatMap(category => {
@@ -51,8 +80,9 @@ async function load(db) {
         ? {category, imageUrl: cover.photoUrls[1] ?? cover.imageUrl}
         : [];
     }),
-    byId: new Map(trending.map(style => [style.id, style])),
+    byId: byId(trending),
     popularTerms: state?.popularTerms ?? [],
+    rank: rankerOf(trending),
     rankings: new Map(),
   };
 }
@@ -63,7 +93,7 @@ export const catalogueVersion = sql`(select version from ${catalogueState})`;
 
 export function catalogueAt(db, version) {
   if (held.get(db)?.version !== version) {
-    const catalogue = load(db);
+    const catalogue = load(db, held.get(db)?.catalogue);
     held.set(db, {version, catalogue});
     catalogue.catch(() => held.delete(db));
   }
