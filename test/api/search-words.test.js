@@ -40,3 +40,17 @@ test('a word finds the same salons whether few or many have it', async () => {
   await Promise.all(Array.from({length: 5}, openSalon));
   await assertFound(6);
 });
+
+test('a rare word is found in its ward, city and province, and in no other', async () => {
+  await world.make.designer({
+    regionCode: '41111',
+    profile: {salonName: 'Quill'},
+  });
+  const totals = {41111: 1, 41110: 1, 41: 1, 41113: 0, 41130: 0, 11: 0};
+  for (const [regionCode, expected] of Object.entries(totals)) {
+    const {total} = await world.stranger.get(
+      `/designers?q=quill&regionCode=${regionCode}`,
+    );
+    assert.equal(total, expected, regionCode);
+  }
+});

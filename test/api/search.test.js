@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {assertInvalid, assertRefused} from '../support/client.js';
 import {COLOUR, CUT, PERM, everyDay} from '../support/factories.js';
+import {hideByReports, targetOf} from '../support/moderating.js';
 import {storedText} from '../support/stored-text.js';
 import {worldForFile} from '../support/world-for-file.js';
 
@@ -142,6 +143,22 @@ test('a card has four works, those that match the search first', async () => {
     const [{works}] = await cards({regionCode, q});
     assert.deepEqual([works.length, works[0].title], [4, q]);
   }
+});
+
+test('a card follows her works as they are moved, hidden and deleted', async () => {
+  const regionCode = '27140';
+  const designer = await make.designer({regionCode});
+  const assertShows = async works =>
+    assert.deepEqual(idsOf((await cards({regionCode}))[0].works), idsOf(works));
+  const older = await make.work(designer);
+  const newer = await make.work(designer);
+  await assertShows([newer, older]);
+  await designer.post(`/works/${older.id}/move`, {to: 'first'});
+  await assertShows([older, newer]);
+  await hideByReports(world, targetOf('work', older));
+  await assertShows([newer]);
+  await designer.delete(`/works/${newer.id}`);
+  await assertShows([]);
 });
 
 test('a day keeps those with room for the chosen type, and shows that time', async () => {

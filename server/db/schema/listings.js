@@ -1,4 +1,5 @@
 import {SERVICE_TYPES} from '@gyeol/domain/hair';
+import {sql} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import {
   doublePrecision,
@@ -7,8 +8,9 @@ import {
   json,
   pgTable,
   text,
+  uuid,
 } from 'drizzle-orm/pg-core';
-import {belongsTo, pointInSpace} from '../columns.js';
+import {belongsTo, listOf, pointInSpace} from '../columns.js';
 import {keywordText, piecesOfKeywords} from '../keyword-text.js';
 import {designerProfiles} from './designers.js';
 
@@ -25,6 +27,9 @@ function searchIndex(table, ...order) {
     ...names.map(name => table[name]),
   );
 }
+
+// The codes of a designer's district and of its province.
+export const regionsOfListing = sql`(array[region_code, left(region_code, 2)])`;
 
 // One row for each designer who can be found, holding what search filters and
 // sorts on. It is kept narrow, so that the whole table stays in memory.
@@ -47,13 +52,19 @@ export const listings = pgTable(
     searchIndex(table, 'lat', 'lng'),
     index('listings_by_distance').using('gist', table.point, table.regionCode),
     index('listings_by_keyword')
-      .using('gin', piecesOfKeywords)
+      .using('gin', piecesOfKeywords, regionsOfListing)
       .with({fastupdate: 'off'}),
   ],
 );
 
-// What a result shows.
+// What a result shows. The lists run side by side, one place for each shown
+// work in the designer's order, since the works' own rows lie all over the disk.
 export const listingCards = pgTable('listing_cards', {
   id: belongsTo(() => listings.id).primaryKey(),
   card: json().notNull(),
+  workIds: listOf(uuid()),
+  workTitles: listOf(text()),
+  workPhotoIds: listOf(uuid()),
+  workTypes: listOf(text()),
+  workKeywords: listOf(text()),
 });

@@ -3,6 +3,7 @@ import {pointOf} from '@gyeol/domain/distance';
 import {keywordsOf, phrasesOfWork} from '@gyeol/domain/keywords';
 import {TYPE_NAMES} from '@gyeol/domain/style-terms';
 import {and, eq, getTableColumns} from 'drizzle-orm';
+import {pick} from '../../db/columns.js';
 import {users} from '../../db/schema/accounts.js';
 import {designerProfiles} from '../../db/schema/designers.js';
 import {PRICE_KINDS, listingCards, listings} from '../../db/schema/listings.js';
@@ -30,13 +31,14 @@ function cheapestByKind(menu) {
   return offers;
 }
 
+// Gives her row of each table. `works` are as stored, in her own order.
 export function buildListing(profile, menu, works) {
   const {displayName, salonName, photoId, regionCode, lat, lng, reviewCount} =
     profile;
   // Ranked as shown, so that two cards reading 4.9 stand in order of count.
   const ratingAvg = shownRating(profile.ratingAvg);
   const offers = cheapestByKind(menu);
-  return {
+  const listing = {
     id: profile.userId,
     regionCode,
     lat,
@@ -55,6 +57,9 @@ export function buildListing(profile, menu, works) {
       ...menu.flatMap(({name, type}) => [name, TYPE_NAMES[type].en]),
       ...works.flatMap(phrasesOfWork),
     ]),
+  };
+  const listingCard = {
+    id: profile.userId,
     card: {
       displayName,
       salonName,
@@ -66,7 +71,13 @@ export function buildListing(profile, menu, works) {
       reviewCount,
       offers,
     },
+    workIds: works.map(work => work.id),
+    workTitles: works.map(work => work.title),
+    workPhotoIds: works.map(work => work.photoIds[0]),
+    workTypes: works.map(work => work.type),
+    workKeywords: works.map(work => work.keywords),
   };
+  return {listing, listingCard};
 }
 
 const save = (tx, table, row) =>
@@ -95,19 +106,19 @@ export async function refreshListing(tx, designerId) {
     return;
   }
 
-  const {title, type, styleTags} = portfolioItems;
   const works = await tx
-    .select({title, type, styleTags})
+    .select(pick(portfolioItems, 'id title type styleTags photoIds keywords'))
     .from(portfolioItems)
     .where(
       and(
         eq(portfolioItems.designerId, designerId),
         isShown(portfolioItems.moderation),
       ),
-    );
-  const {card, ...listing} = buildListing(profile, menu, works);
+    )
+    .orderBy(portfolioItems.position, portfolioItems.id);
+  const {listing, listingCard} = buildListing(profile, menu, works);
   await save(tx, listings, listing);
-  await save(tx, listingCards, {id: designerId, card});
+  await save(tx, listingCards, listingCard);
 }
 
 // For a change to an account, which may or may not be a designer's.

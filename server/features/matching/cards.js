@@ -5,8 +5,6 @@ import {publicPhotoUrl} from '@gyeol/domain/photos';
 import {WORKS_ON_A_CARD} from '@gyeol/domain/search';
 import {and, or, sql} from 'drizzle-orm';
 import {eachId, given, prepared} from '../../db/prepared.js';
-import {portfolioItems} from '../../db/schema/portfolio.js';
-import {isShown} from '../../db/visibility.js';
 import {diaryOf, diaryValues} from '../schedule/diary.js';
 import {findNextFreeTimes, nearDays} from '../schedule/free-times.js';
 import {readCriteria} from './criteria.js';
@@ -23,19 +21,25 @@ const matchingFirst = shape =>
     sql`, `,
   );
 
+const worksOnCard = shape => sql`to_json(array(
+  select array[id::text, title, photo_id::text] from (
+    select id, title, photo_id
+    from unnest(work_ids, work_titles, work_photo_ids, work_types, work_keywords)
+      with ordinality as work (id, title, photo_id, type, keywords, position)
+    order by ${matchingFirst(shape)} limit ${sql.raw(String(WORKS_ON_A_CARD))}
+  ) as chosen))`;
+
 const read = prepared((db, shape) =>
   db
     .select({
       id: sql`wanted.id`,
-      card: sql`(select card from listing_cards where id = wanted.id)`,
-      diary: diaryOf(sql`wanted.id`),
-      works: sql`to_json(array(
-        select array[id::text, title, photo_ids[1]::text] from portfolio_items
-        where designer_id = wanted.id and ${isShown(portfolioItems.moderation)}
-        order by ${matchingFirst(shape)} limit ${sql.raw(String(WORKS_ON_A_CARD))}))`,
+      card: sql`card`,
+      works: worksOnCard(shape),
+      ...(shape.needsDiary && {diary: diaryOf(sql`wanted.id`)}),
     })
     .from(
-      sql`${eachId(given('designerIds'))} with ordinality as wanted (id, place)`,
+      sql`${eachId(given('designerIds'))} with ordinality as wanted (id, place)
+        join listing_cards using (id)`,
     )
     .orderBy(sql`place`),
 );
@@ -65,10 +69,12 @@ function presentCard({id, card, works}, offer, nextFreeAt, origin) {
 }
 
 // Cards in the order given. A designer who is not listed has none.
+// `freeTimes` maps ids to first free times, where the caller has found them.
 export async function readCards(
   {db, clock},
   designerIds,
   criteria = readCriteria({}),
+  freeTimes = null,
 ) {
   if (designerIds.length === 0) {
     return [];
@@ -76,13 +82,15 @@ export async function readCards(
   const {type, date, origin, shape, values} = criteria;
   const now = clock.now();
   const days = date ? {from: date, to: date} : nearDays(now);
-  const rows = (
-    await read(
-      db,
-      {...values, designerIds, ...diaryValues(days)},
-      {wordCount: shape.wordCount, hasType: Boolean(type)},
-    )
-  ).filter(({card}) => card);
+  const rows = await read(
+    db,
+    {...values, designerIds, ...diaryValues(days)},
+    {
+      wordCount: shape.wordCount,
+      hasType: Boolean(type),
+      needsDiary: !freeTimes,
+    },
+  );
 
   const offers = rows.map(({card}) => card.offers[type] ?? card.offers.any);
   const wanted = rows.map(({id, diary}, index) => ({
@@ -91,8 +99,9 @@ export async function readCards(
     minutes: offers[index].durationMin,
   }));
   const times = date
-    ? wanted.map(({diary, minutes}) =>
-        firstFreeTime(diary, {...days, minutes, now}),
+    ? wanted.map(
+        ({id, diary, minutes}) =>
+          freeTimes?.get(id) ?? firstFreeTime(diary, {...days, minutes, now}),
       )
     : await findNextFreeTimes(db, wanted, now);
   return rows.map((row, index) =>

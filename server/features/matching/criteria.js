@@ -47,6 +47,8 @@ export function readCriteria({
       priceMax,
       firstDistrict: region?.districtCodes[0],
       lastDistrict: region?.districtCodes.at(-1),
+      districtOrProvince:
+        region?.kind === 'district' ? region.code : region?.provinceCode,
       point: origin && `(${pointOf(origin)})`,
       reach: straightLineFor(NEARBY_KM),
       ...(position && boxAround(position, NEARBY_KM)),

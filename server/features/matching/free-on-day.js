@@ -1,6 +1,6 @@
 import {
   LEAD_TIME,
-  freeStartsOn,
+  firstFreeTime,
   lastBookableDay,
 } from '@gyeol/domain/free-time';
 import {after, dayOf} from '@gyeol/domain/korean-time';
@@ -22,22 +22,23 @@ const readDays = prepared(db =>
     .from(sql`${eachId(given('designerIds'))} as wanted (id)`),
 );
 
+// Gives {key, time} for those who are free, with the first time that each is.
 async function keepFree(db, keys, {date, shape}, now) {
-  const designerIds = keys.map(([, id]) => id);
-  const days = await readDays(db, {
-    designerIds,
+  const day = {from: date, to: date};
+  const rows = await readDays(db, {
+    designerIds: keys.map(([, id]) => id),
     priceKind: shape.priceKind,
-    ...diaryValues({from: date, to: date}),
+    ...diaryValues(day),
   });
-  const freeIds = new Set(
-    days
-      .filter(
-        ({diary, minutes}) =>
-          freeStartsOn(diary, date, minutes, now).length > 0,
-      )
-      .map(({id}) => id),
+  const times = new Map(
+    rows.map(({id, diary, minutes}) => [
+      id,
+      firstFreeTime(diary, {minutes, now, ...day}),
+    ]),
   );
-  return keys.filter(([, id]) => freeIds.has(id));
+  return keys
+    .map(key => ({key, time: times.get(key[1])}))
+    .filter(({time}) => time);
 }
 
 // Walks the shortlist in growing batches, until more than a page is free that

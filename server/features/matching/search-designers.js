@@ -16,7 +16,8 @@ async function findMatches(ctx, criteria, {cursor, limit}) {
     const {free, resumeAt} = await scanForDay(ctx, criteria, {cursor, limit});
     const isCapped = Boolean(resumeAt) || free.length > MOST_COUNTED;
     return {
-      keys: free,
+      keys: free.map(({key}) => key),
+      freeTimes: new Map(free.map(({key: [, id], time}) => [id, time])),
       resumeAt,
       total: Math.min(free.length, MOST_COUNTED),
       totalCapped: isCapped,
@@ -36,7 +37,7 @@ async function findMatches(ctx, criteria, {cursor, limit}) {
 
 export async function searchDesigners(ctx, {cursor, limit, ...filters}) {
   const criteria = readCriteria(filters);
-  const {keys, resumeAt, total, totalCapped} = await findMatches(
+  const {keys, freeTimes, resumeAt, total, totalCapped} = await findMatches(
     ctx,
     criteria,
     {cursor, limit},
@@ -48,6 +49,7 @@ export async function searchDesigners(ctx, {cursor, limit, ...filters}) {
       ctx,
       page.map(([, id]) => id),
       criteria,
+      freeTimes,
     ),
     nextCursor: next ? encodeCursor(next) : null,
     ...(!cursor && {total, totalCapped}),

@@ -1,7 +1,7 @@
 import {and, between, eq, gte, isNotNull, lte, sql} from 'drizzle-orm';
 import {piecesOfKeywords} from '../../db/keyword-text.js';
 import {given, prepared} from '../../db/prepared.js';
-import {listings} from '../../db/schema/listings.js';
+import {listings, regionsOfListing} from '../../db/schema/listings.js';
 import {areWordsRare, hasEachWord} from './words.js';
 
 const distance = sql`(${listings.point} <-> ${given('point')}::cube)`;
@@ -44,8 +44,15 @@ const matches = shape =>
   );
 
 // "offset 0" keeps other filters out, so that only the keyword index can serve it.
-const narrowedByWords = sql`(
-  select * from listings where ${piecesOfKeywords} @> ${given('pieces')}::text[] offset 0) as listings`;
+function narrowedByWords({area}) {
+  const isIndexed = and(
+    sql`${piecesOfKeywords} @> ${given('pieces')}::text[]`,
+    area && area !== 'nearby'
+      ? sql`${regionsOfListing} @> array[${given('districtOrProvince')}::text]`
+      : undefined,
+  );
+  return sql`(select * from listings where ${isIndexed} offset 0) as listings`;
+}
 
 function inOrder(shape) {
   const key = {rating: listings.rank, price: priceOf(shape), distance}[
@@ -54,7 +61,7 @@ function inOrder(shape) {
   const isBeyondCursor = shape.hasCursor
     ? sql`and (${key}, id) > (${given('afterKey')}, ${given('afterId')})`
     : sql.empty();
-  const rows = sql`select id, ${key} as key from ${shape.isRare ? narrowedByWords : listings}
+  const rows = sql`select id, ${key} as key from ${shape.isRare ? narrowedByWords(shape) : listings}
     where ${matches(shape)} ${isBeyondCursor}`;
   // The distance index cannot break ties by id, so all that tie are fetched.
   return shape.sort === 'distance'
