@@ -267,7 +267,12 @@ CREATE TABLE "publications" (
 --> statement-breakpoint
 CREATE TABLE "listing_cards" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"card" json NOT NULL
+	"card" json NOT NULL,
+	"work_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"work_titles" text[] DEFAULT '{}' NOT NULL,
+	"work_photo_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"work_types" text[] DEFAULT '{}' NOT NULL,
+	"work_keywords" text[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "listings" (
@@ -599,7 +604,7 @@ CREATE INDEX "listings_by_care_price" ON "listings" USING btree ("care_price","i
 CREATE INDEX "listings_by_region_code" ON "listings" USING btree ("region_code","rank","id","lat","lng","any_price","cut_price","perm_price","colour_price","care_price","point");--> statement-breakpoint
 CREATE INDEX "listings_by_lat" ON "listings" USING btree ("lat","lng","id","region_code","rank","any_price","cut_price","perm_price","colour_price","care_price","point");--> statement-breakpoint
 CREATE INDEX "listings_by_distance" ON "listings" USING gist ("point","region_code");--> statement-breakpoint
-CREATE INDEX "listings_by_keyword" ON "listings" USING gin (string_to_array(regexp_replace(keywords, '.', '\&|\&|\&', 'g') || regexp_replace(keywords, '( [^ ]{1,3})[^ ]*', '|\1', 'g'), '|')) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "listings_by_keyword" ON "listings" USING gin (string_to_array(regexp_replace(keywords, '.', '\&|\&|\&', 'g') || regexp_replace(keywords, '( [^ ]{1,3})[^ ]*', '|\1', 'g'), '|'),(array[region_code, left(region_code, 2)])) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_subject_id_index" ON "media" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "media_file_key_index" ON "media" USING btree ("file_key");--> statement-breakpoint
