@@ -1,4 +1,5 @@
-import {withoutName} from '@gyeol/domain/names';
+import {withoutNamesOf} from '@gyeol/domain/names';
+import {namesOfAsker} from '../saved/subjects.js';
 import {regionOf} from '@gyeol/domain/regions';
 import {and, between, eq, ne, not, notBetween, or, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
@@ -122,7 +123,8 @@ export async function listOpen({db}, designer, {cursor = [0], limit}) {
 const selectAdvice = db =>
   db
     .select({
-      ...pick(SUMMARY, 'id question createdAt customerName'),
+      ...pick(SUMMARY, 'id question createdAt'),
+      asker: namesOfAsker,
       answers: sql`(
         select coalesce(json_agg(json_build_object('id', id, 'text', text) order by created_at), '[]')
         from answers where consultation_id = consultations.id and ${isVisibleAnswer})`,
@@ -130,12 +132,12 @@ const selectAdvice = db =>
     .from(consultations);
 
 // Designers greet her by name, and she may sign her question.
-const presentAdvice = ({customerName, question, answers, ...advice}) => ({
+const presentAdvice = ({asker, question, answers, ...advice}) => ({
   ...advice,
-  question: withoutName(question, customerName),
+  question: withoutNamesOf(asker, question),
   answers: answers.map(({id, text}) => ({
     id,
-    text: withoutName(text, customerName),
+    text: withoutNamesOf(asker, text),
   })),
 });
 

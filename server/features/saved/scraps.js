@@ -1,4 +1,4 @@
-import {withoutName} from '@gyeol/domain/names';
+import {withoutNamesOf} from '@gyeol/domain/names';
 import {withPhotoUrl} from '@gyeol/domain/photos';
 import {MOST_SAVED, SCRAP_TYPES} from '@gyeol/domain/saved';
 import {and, eq, getTableColumns, sql} from 'drizzle-orm';
@@ -22,10 +22,10 @@ const selectScraps = db =>
     .from(scraps);
 
 // A scrapped question reads as it does in Advice.
-const presentTarget = ({askerName, ...target}) =>
+const presentTarget = ({asker, ...target}) =>
   withPhotoUrl(
-    askerName
-      ? {...target, question: withoutName(target.question, askerName)}
+    asker
+      ? {...target, question: withoutNamesOf(asker, target.question)}
       : target,
   );
 

@@ -8,6 +8,11 @@ import {
   isVisibleDesignerId,
 } from '../../db/visibility.js';
 
+// For blanking them in a question that others may read. They are never sent.
+export const namesOfAsker = sql`(
+  select json_build_object('displayName', display_name, 'legalName', legal_name)
+  from users where users.id = consultations.customer_id)`;
+
 export const SUBJECTS = {
   style: id => sql`(
     select json_build_object('title', title, 'titleKo', title_ko, 'photoId', photo_ids[1],
@@ -27,6 +32,6 @@ export const SUBJECTS = {
 
   consultation: id => sql`(
     select json_build_object('question', question, 'answerCount', answer_count,
-      'askerName', (select display_name from users where users.id = consultations.customer_id))
+      'asker', ${namesOfAsker})
     from consultations where consultations.id = ${id} and ${isReadableAdvice})`,
 };
