@@ -14,5 +14,8 @@ export async function setSharing(
     .where(
       and(eq(bookings.id, bookingId), eq(bookings.customerId, customer.id)),
     );
-  return readOwnBooking(ctx, customer, bookingId);
+  const booking = await readOwnBooking(ctx, customer, bookingId);
+  // A brief that is open on the designer's phone must close at once.
+  ctx.io.to(`user:${booking.designerId}`).emit('sharing:changed', {bookingId});
+  return booking;
 }

@@ -53,6 +53,7 @@ function listen(socket, emit, threadIds) {
     emit(refreshEverything({except: ['Search', 'Style', 'Lookbook']}));
     emit(noticeArrived(notice));
   });
+  socket.on('sharing:changed', () => emit(refresh('Booking')));
   for (const event of THREAD_EVENTS) {
     socket.on(event, () => emit(refresh('Consultation')));
   }
