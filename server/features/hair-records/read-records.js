@@ -13,6 +13,7 @@ import {
   reviewOf,
   sideOf,
 } from '../bookings/read-bookings.js';
+import {lockDesigner} from '../designers/lock-designer.js';
 
 const RECORDS_IN_A_BRIEF = 20;
 
@@ -177,14 +178,14 @@ export async function readRecord({db}, user, recordId) {
   };
 }
 
+// The designer's lock comes first, as it does when an account is removed.
 export async function lockRecord(tx, user, recordId) {
-  const record = found(
-    await tx
-      .select()
-      .from(hairRecords)
-      .where(eq(hairRecords.id, recordId))
-      .for('no key update'),
-  );
+  const select = () =>
+    tx.select().from(hairRecords).where(eq(hairRecords.id, recordId));
+  const record = found(await select());
   sideOf(user, record);
-  return record;
+  if (record.designerId) {
+    await lockDesigner(tx, record.designerId);
+  }
+  return found(await select().for('no key update'));
 }
