@@ -30,7 +30,7 @@ export const {
     advice: build.query(read('/advice/:id', 'Consultation')),
     ask: build.mutation(write('POST /consultations', 'Consultation')),
     markThreadRead: build.mutation({
-      ...write('POST /consultations/:id/read', UNREAD),
+      ...write('POST /consultations/:id/read', UNREAD, 'Notice'),
       onQueryStarted({id}, {dispatch}) {
         dispatch(
           api.util.updateQueryData('thread', {id}, thread => {

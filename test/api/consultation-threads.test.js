@@ -197,6 +197,7 @@ test('a run of messages marks the thread unread and makes one notice, without it
   );
   await customer.post(`/consultations/${question.id}/read`);
   assert.equal(await unreadOf(customer), 0);
+  assert.ok((await itemsAt(customer, '/notices'))[0].readAt);
 
   await say(designer, reply, 'Secret one');
   await say(designer, reply, 'Secret two');
@@ -230,13 +231,16 @@ test('only she can close it, and then it can be read but not added to', async ()
 });
 
 test('advice shows only while she allows it, as words alone and without her name', async () => {
-  const customer = await make.customer({displayName: '민지'});
+  const customer = await make.customer({
+    displayName: '민지',
+    legalName: '박수연',
+  });
   const [designer, reader] = [await make.designer(), await make.customer()];
   const question = await ask(customer, {
     ownPhotoIds: [(await customer.upload()).id],
   });
   const reply = await answer(designer, question, {
-    text: '민지님, 잘 어울려요.',
+    text: '민지님, 잘 어울려요. 박수연 고객님으로 예약할게요.',
     suggestion: {
       serviceId: designer.services[0].id,
       price: 25_000,
@@ -258,7 +262,9 @@ test('advice shows only while she allows it, as words alone and without her name
     id,
     createdAt,
     question: QUESTION,
-    answers: [{id: reply.id, text: '…님, 잘 어울려요.'}],
+    answers: [
+      {id: reply.id, text: '…님, 잘 어울려요. … 고객님으로 예약할게요.'},
+    ],
   };
   assert.deepEqual(await itemsAt(reader, '/advice'), [advice]);
   assert.deepEqual(await reader.get(`/advice/${id}`), advice);

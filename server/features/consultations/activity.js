@@ -1,5 +1,6 @@
 import {and, eq, notInArray} from 'drizzle-orm';
 import {threadMembers} from '../../db/schema/consultations.js';
+import {markReadAbout} from '../notices/mark-read-about.js';
 import {notify} from '../notices/notify.js';
 
 const isMember = (consultationId, userId) =>
@@ -46,11 +47,13 @@ export async function recordActivity(
   }
 }
 
-export const markThreadRead = ({db}, user, consultationId) =>
-  db
+export async function markThreadRead(ctx, user, consultationId) {
+  await ctx.db
     .update(threadMembers)
     .set({isUnread: false})
     .where(isMember(consultationId, user.id));
+  await markReadAbout(ctx, user, consultationId);
+}
 
 // Call it after the commit. Rival designers share the room and hear nothing.
 // A lost event costs nothing: the app refetches whenever it rejoins.
