@@ -58,6 +58,8 @@ export function createDevice() {
     Viewfinder,
     // Gives a smaller file for a photo's.
     shrinkPhoto,
+    // Removes the files that were picked for uploading.
+    forgetOldUploads,
     // A file as FormData takes it.
     filePart,
     // Shows a web page. Gives the link that it returned to, or null if closed.

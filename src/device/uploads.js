@@ -6,7 +6,7 @@ import {v4 as uuid} from 'uuid';
 const {fs} = BlobUtil;
 
 // Every file on its way to the server waits here. The folder is emptied at each
-// start, so customers' photos do not gather on a designer's phone.
+// start and sign-out, so customers' photos do not gather on a designer's phone.
 const FOLDER = `${fs.dirs.CacheDir}/uploads`;
 
 const SHRUNK = {

@@ -21,6 +21,7 @@ function memoryDevice({stored, secrets, pictures}) {
       set: async (name, value) => secrets.set(name, value),
       remove: async name => secrets.delete(name),
     },
+    async forgetOldUploads() {},
     files: {
       async keep(id, url, headers) {
         pictures.set(id, await (await fetch(url, {headers})).blob());

@@ -33,6 +33,7 @@ export const createBrowserDevice = apiUrl => ({
   openAuthPage,
   // Files go up untouched, so the server is seen to handle what it is sent.
   shrinkPhoto: async file => file,
+  async forgetOldUploads() {},
   filePart: ({blob}) => blob,
   haptics: {tap() {}, success() {}},
   share: async content => announce('share', content),

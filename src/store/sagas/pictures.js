@@ -50,6 +50,7 @@ function* syncPictures({apiUrl, files}) {
 // so that a download which lands after the sign-out's wipe is removed too.
 export function* keepPictures(device) {
   yield takeEvery(signedOut.match, () => attempt(device.files.keepOnly, []));
+  yield takeEvery(signedOut.match, () => attempt(device.forgetOldUploads));
   const changes = yield actionChannel(
     [isKeptAnswer, firstChangeSettled.match, signedIn.match, signedOut.match],
     buffers.sliding(1),
