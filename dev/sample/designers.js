@@ -42,6 +42,7 @@ function makeDesigner(stage, deal, row, standing) {
   const [building, floor] = [random.integer(5, 140), random.integer(1, 4)];
   const ownLook = deal(LOOKS_BY_GENDER[gender]);
   const looks = chooseLooks(random, SPECIALITIES[speciality]);
+  const featured = featuredDesigners(stage);
   const designer = {
     ...makeAccount(stage, {key, koreanName, gender, regionCode, ...standing}),
     role: 'designer',
@@ -51,12 +52,15 @@ function makeDesigner(stage, deal, row, standing) {
       ? `${street} ${building}, ${floor}층`
       : `${floor}F, ${building} ${street}`,
     aim: {reviewCount, rating},
-    portrait: ownLook.pictures[0],
+    portrait: ownLook.pictures.find(
+      picture =>
+        !Object.values(featured).some(({portrait}) => portrait === picture),
+    ),
     place: placeIn(random, regionCode),
     priceLevel: priceLevelOf(regionCode) * random.real(0.85, 1.15),
     week: chooseWeek(random),
     looks: looks.filter(look => look !== ownLook),
-    ...featuredDesigners(stage)[key],
+    ...featured[key],
   };
   return {
     ...designer,

@@ -4,7 +4,7 @@ import {lookNamed} from './looks.js';
 
 const looksNamed = names => names.trim().split(/\s+/).map(lookNamed);
 
-// What is chosen by hand for the first three that the main customer finds.
+// What is fixed for the first three that the main customer finds.
 export const featuredDesigners = ({day}) => ({
   seoyeon: {
     portrait: 'tassel-cut-ash-brown-front',
