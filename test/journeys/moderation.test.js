@@ -171,3 +171,30 @@ test('a moderator adds a style with a video, edits it and retires it', async ({
     },
   ]);
 });
+
+test('a work, a reply and a profile can each be reported where they are read', async ({
+  world: {make},
+  openPhone,
+}) => {
+  const designer = await make.designer({displayName: 'Dana'});
+  const author = await make.customer();
+  const visit = await make.visit(author, designer);
+  const review = await author.post(`/bookings/${visit.id}/review`, {rating: 2});
+  await designer.put(`/reviews/${review.id}/reply`, {text: 'Never come back.'});
+  const work = await make.work(designer);
+  const phone = await openPhone(await make.customer(), `/works/${work.id}`);
+  async function reportFrom(menu) {
+    await tapEach(phone, menu, 'Report', 'Spam', 'Send report');
+    await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+  }
+
+  await reportFrom(`More: ${work.title}`);
+  await phone.go(`/designers/${designer.id}`);
+  await reportFrom('More: Dana');
+  await phone.tap('Reviews 1');
+  await reportFrom(/^More: .*[Rr]epl/);
+  const {items} = await (await make.moderator()).get('/moderation/reports');
+  expect(items.map(({targetId}) => targetId).sort()).toEqual(
+    [work.id, designer.id, review.id].sort(),
+  );
+});

@@ -86,6 +86,8 @@ test('a designer blocks a walk-in, changes her hours around a booking, and takes
 
   await phone.tap('Hours');
   await phone.tap('Sunday');
+  await setClock(phone, 'Monday, closes', '21:00');
+  await phone.within('group', 'Monday').tap('Copy to open days');
   await phone.within('group', 'Friday').tap('Add a break');
   await setClock(phone, 'Friday, break starts', '17:00');
   await setClock(phone, 'Friday, opens', '12:00');
@@ -99,7 +101,11 @@ test('a designer blocks a walk-in, changes her hours around a booking, and takes
   await phone.tap('Save, and keep the booking');
   await phone.sees('Hours saved');
   const {week} = await bom.get('/schedule/hours');
-  expect([week[0], week[5].flat()]).toEqual([[], [720, 1020, 1080, 1440]]);
+  expect([0, 3, 5].map(day => week[day].flat())).toEqual([
+    [],
+    [600, 1260],
+    [720, 1020, 1080, 1440],
+  ]);
   expect((await lastStepOf(hana, morning)).action).toBe('confirm');
 
   for (const name of ['Add days off', 'Tue 26 Jan', 'Thu 28 Jan', 'Save']) {

@@ -129,3 +129,23 @@ test('a designer gets past a wrong code, an old code, a lost connection and a sl
   await proveEmail(phone, world, EMAIL);
   await expect(phone.control('Schedule')).toBeVisible();
 });
+
+test('a sign-up that was left too long says so, and can be started again', async ({
+  world,
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await proveEmail(phone, world, EMAIL);
+  await passIdentityPage(phone);
+  await expect(phone.control('Create account')).toBeVisible();
+  await world.advance(31);
+  await fillDetails(phone);
+  await phone.sees('Your sign-up timed out.');
+  expect(await world.ctx.db.$count(users)).toBe(0);
+
+  await phone.tap('Back to the start');
+  await proveEmail(phone, world, EMAIL);
+  await passIdentityPage(phone);
+  await fillDetails(phone);
+  await expect(phone.control('Bookings')).toBeVisible();
+});

@@ -45,15 +45,13 @@ export async function noteTreatmentsOf(
       ? [...serviceTypes, 'bleach']
       : serviceTypes;
   await forgetTreatmentsOf(tx, recordId);
-  await tx
-    .insert(treatments)
-    .values(
-      types.map(type => ({
-        type,
-        recordId,
-        userId: customerId,
-        date: dayOf(visitedAt),
-        place: 'gyeol',
-      })),
-    );
+  await tx.insert(treatments).values(
+    types.map(type => ({
+      type,
+      recordId,
+      userId: customerId,
+      date: dayOf(visitedAt),
+      place: 'gyeol',
+    })),
+  );
 }
