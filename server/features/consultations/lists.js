@@ -1,5 +1,4 @@
 import {withoutNamesOf} from '@gyeol/domain/names';
-import {namesOfAsker} from '../saved/subjects.js';
 import {regionOf} from '@gyeol/domain/regions';
 import {and, between, eq, ne, not, notBetween, or, sql} from 'drizzle-orm';
 import {pick} from '../../db/columns.js';
@@ -18,6 +17,7 @@ import {
 import {toPage} from '../../http/paging.js';
 import {found} from '../../http/problems.js';
 import {isBlockedBetween} from '../accounts/blocks.js';
+import {namesOfAsker} from '../saved/subjects.js';
 
 const SUMMARY = {
   ...pick(
