@@ -21,7 +21,12 @@ import {createStage} from './stage.js';
 import {seedCampaigns, seedTickets} from './support.js';
 import {seedSearches, seedStyleInterest} from './trends.js';
 
-const MODERATOR = {key: 'moderator', role: 'admin', regionCode: '11440'};
+const MODERATOR = {
+  key: 'moderator',
+  displayName: 'Jaewon',
+  role: 'admin',
+  regionCode: '11440',
+};
 
 async function seedWithoutPictures(stage) {
   await addAccounts(stage, [makeAccount(stage, MODERATOR)]);

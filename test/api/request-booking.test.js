@@ -124,6 +124,28 @@ test('a retried request gets the same booking back, and tells the designer once'
   await assertRefused(send('16:00'), 422, 'idempotency_key_reused');
 });
 
+test('a retry keeps her newer note and her refusal to share, and never shares more', async () => {
+  const [customer, designer] = [await make.customer(), await make.designer()];
+  async function send(note, shares) {
+    const booking = await customer.post(
+      '/bookings',
+      {
+        designerId: designer.id,
+        serviceIds: [designer.services[0].id],
+        startsAt: at(2, '14:00'),
+        note,
+        profileShared: shares,
+        recordsShared: shares,
+      },
+      {'idempotency-key': 'one-form'},
+    );
+    return [booking.note, booking.profileShared, booking.recordsShared];
+  }
+  assert.deepEqual(await send('Short', true), ['Short', true, true]);
+  assert.deepEqual(await send('Long', false), ['Long', false, false]);
+  assert.deepEqual(await send('Long', true), ['Long', false, false]);
+});
+
 test('she holds at most five pending requests, even when sent at once', async () => {
   const customer = await make.customer();
   const designers = await Promise.all(
