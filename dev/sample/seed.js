@@ -23,7 +23,7 @@ import {seedSearches, seedStyleInterest} from './trends.js';
 
 const MODERATOR = {
   key: 'moderator',
-  displayName: 'Jaewon',
+  displayName: 'Gwangsu',
   role: 'admin',
   regionCode: '11440',
 };
