@@ -20,8 +20,8 @@ export async function listen(t, {url}, {token}) {
     heard,
     join,
     closed: new Promise(resolve => socket.on('disconnect', resolve)),
-    async until(name) {
-      if (!heard.some(([heardName]) => heardName === name)) {
+    async until(name, times = 1) {
+      while (heard.filter(([each]) => each === name).length < times) {
         await new Promise(resolve => socket.once(name, resolve));
       }
     },
