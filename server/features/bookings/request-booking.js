@@ -1,6 +1,6 @@
 import {hash} from 'node:crypto';
 import {minutesOf, totalOf} from '@gyeol/domain/booking';
-import {eq, sql} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {given, prepared} from '../../db/prepared.js';
 import {bookings} from '../../db/schema/bookings.js';
 import {explainViolations} from '../../db/violations.js';
@@ -24,18 +24,6 @@ const insert = prepared((tx, names) =>
     .returning(BOOKING_FIELDS),
 );
 
-// She may have edited the form since the answer was lost. Sharing can only
-// narrow, so that a stray repeat never undoes a later refusal.
-const amendFirstTry = (tx, {id}, {note, profileShared, recordsShared}) =>
-  tx
-    .update(bookings)
-    .set({
-      note,
-      profileShared: sql`${bookings.profileShared} and ${profileShared}`,
-      recordsShared: sql`${bookings.recordsShared} and ${profileShared && recordsShared}`,
-    })
-    .where(eq(bookings.id, id));
-
 // Gives the booking. `settleTerms(services)` lets the caller add a look or
 // an agreed price; it is not asked again when the request is a retry.
 export async function requestBooking(tx, now, request, settleTerms) {
@@ -54,7 +42,11 @@ export async function requestBooking(tx, now, request, settleTerms) {
     if (facts.firstTry.requestHash !== requestHash) {
       throw new Problem(422, 'idempotency_key_reused');
     }
-    await amendFirstTry(tx, facts.firstTry, asked);
+    // She may have rewritten her note since the first answer was lost.
+    await tx
+      .update(bookings)
+      .set({note: asked.note})
+      .where(eq(bookings.id, facts.firstTry.id));
     return findBooking(tx, facts.firstTry.id);
   }
 
