@@ -129,6 +129,8 @@ test('a suspended designer reads why, writes to us, and is let back in', async (
   }
   await expect(desk.text(/ · Mo$/)).toHaveCount(4);
 
+  // A screen that she returns to asks again only if its answer has aged.
+  await phone.page.clock.setSystemTime(Date.now() + 60_000);
   await tapEach(phone, 'Back', 'Account', 'Contact Us');
   await phone.sees('You are right. Sorry.');
 });
