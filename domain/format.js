@@ -85,7 +85,7 @@ export function roughSpan(span) {
 function createFormat(words) {
   // Each takes an instant or a day.
   const writer = pattern => when => {
-    const local = moment(asInstant(when)).utcOffset(KOREA_OFFSET / MINUTE);
+    const local = moment.utc(toMillis(asInstant(when)) + KOREA_OFFSET);
     return local.format(
       pattern.replace(/\bddd\b/, `[${words.weekdays[local.day()]}]`),
     );

@@ -12,11 +12,16 @@ export const queueOptions = ({db, log}) => ({
   }),
 });
 
-export const addJobCall = (task, payload) =>
-  sql`(graphile_worker.add_job(${task}, ${payload}::json)).id`;
+// Takes a JSON list of {identifier, payload}, and wakes the lanes once for all.
+export const addJobsCall = jobs => sql`(
+  select count(*) from graphile_worker.add_jobs(array(
+    select json_populate_recordset(null::graphile_worker.job_spec, ${jobs}::json))))`;
 
-const addJob = preparedRow({id: addJobCall(given('task'), given('payload'))});
+export const jobsFor = (tasks, payload) =>
+  JSON.stringify(tasks.map(identifier => ({identifier, payload})));
+
+const addJobs = preparedRow({count: addJobsCall(given('jobs'))});
 
 // The job commits or rolls back with the transaction that queues it.
 export const queueJob = (tx, task, payload) =>
-  addJob(tx, {task, payload: JSON.stringify(payload)});
+  addJobs(tx, {jobs: jobsFor([task], payload)});

@@ -34,16 +34,18 @@ export const updateAccount = (tx, userId, changes) =>
     .set({...changes, id: userId})
     .where(eq(users.id, userId));
 
-const lockRow = prepared(tx =>
+export const selectLockedAccount = tx =>
   tx
     .select({
+      id: users.id,
       suspendedAt: users.suspendedAt,
       deletionRequestedAt: users.deletionRequestedAt,
     })
     .from(users)
     .where(eq(users.id, given('userId')))
-    .for('no key update'),
-);
+    .for('no key update');
+
+const lockRow = prepared(selectLockedAccount);
 
 // Puts one person's writes in a line, and stops any that a suspension or
 // deletion overtook. Take it before a designer's lock, never after.

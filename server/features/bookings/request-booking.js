@@ -1,24 +1,25 @@
-import {hash} from 'node:crypto';
+import {hash, randomUUID} from 'node:crypto';
 import {minutesOf, totalOf} from '@gyeol/domain/booking';
 import {eq} from 'drizzle-orm';
 import {given, prepared} from '../../db/prepared.js';
 import {bookings} from '../../db/schema/bookings.js';
 import {explainViolations} from '../../db/violations.js';
 import {Problem, conflict} from '../../http/problems.js';
-import {lockActiveAccount} from '../accounts/account.js';
-import {lockDesigner} from '../designers/lock-designer.js';
+import {noticeValues, storeNotice} from '../notices/notify.js';
 import {pickServices} from '../schedule/free-times.js';
-import {tell} from './booking-notices.js';
+import {noticeOf} from './booking-notices.js';
 import {
   OVERLAP_REFUSALS,
   checkMayRequest,
   holdTime,
   readFacts,
 } from './hold-time.js';
+import {lockBothSides} from './lock-both-sides.js';
 import {BOOKING_FIELDS, findBooking, presentBooking} from './read-bookings.js';
 
-const insert = prepared((tx, names) =>
+const insertWithNotice = prepared((tx, names) =>
   tx
+    .with(tx.$with('notice').as(storeNotice(tx)))
     .insert(bookings)
     .values(Object.fromEntries(names.map(name => [name, given(name)])))
     .returning(BOOKING_FIELDS),
@@ -29,8 +30,7 @@ const insert = prepared((tx, names) =>
 export async function requestBooking(tx, now, request, settleTerms) {
   const {serviceIds, expectedTotal, ...asked} = request;
   const {customerId, designerId, startsAt} = request;
-  await lockActiveAccount(tx, customerId);
-  const {salonName} = await lockDesigner(tx, designerId);
+  const {salonName} = await lockBothSides(tx, customerId, designerId);
   const facts = await readFacts(tx, request);
 
   const requestHash = hash(
@@ -66,6 +66,7 @@ export async function requestBooking(tx, now, request, settleTerms) {
       startsAt,
       minutes: minutesOf(services),
     })),
+    id: randomUUID(),
     recordsShared: asked.profileShared && asked.recordsShared,
     serviceId: serviceIds[0],
     services,
@@ -77,14 +78,18 @@ export async function requestBooking(tx, now, request, settleTerms) {
     steps: [{action: 'request', by: 'customer', at: now, startsAt}],
     createdAt: now,
   };
-  const [saved] = await explainViolations(
-    insert(tx, booking, Object.keys(booking)),
-    OVERLAP_REFUSALS,
-  );
-  await tell(tx, now, {
+  const notice = noticeOf({
     side: 'designer',
     kind: 'booking_requested',
-    booking: saved,
+    booking,
   });
+  const [saved] = await explainViolations(
+    insertWithNotice(
+      tx,
+      Object.assign(noticeValues(now, notice), booking),
+      Object.keys(booking),
+    ),
+    OVERLAP_REFUSALS,
+  );
   return presentBooking(saved);
 }

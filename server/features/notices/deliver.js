@@ -4,7 +4,6 @@ import pTimeout from 'p-timeout';
 import {given, prepared} from '../../db/prepared.js';
 import {users} from '../../db/schema/accounts.js';
 import {notices} from '../../db/schema/notices.js';
-import {queueJob} from '../../jobs/queue.js';
 import {selectNotices} from './inbox.js';
 
 const PUSH_PATIENCE = 3000;
@@ -36,6 +35,9 @@ const isStaleReminder = async (ctx, notice) =>
   NOTICES[notice.kind].topic === 'reminders' &&
   (await askFeature(ctx, notice)).isStale;
 
+const isMuted = ({reader, kind}) =>
+  reader.mutedTopics.includes(NOTICES[kind].topic);
+
 export async function pushNotice(ctx, {noticeId}) {
   const {db, push, log} = ctx;
   const [notice] = await readWithReader(db, {noticeId});
@@ -43,12 +45,10 @@ export async function pushNotice(ctx, {noticeId}) {
     return;
   }
   const {id, kind, subjectId, reader} = notice;
-  const isMuted = reader.mutedTopics.includes(NOTICES[kind].topic);
-  if (!isMuted && reader.wantsEmail) {
-    await queueJob(db, 'mailNotice', {noticeId});
-  }
   // A muted notice has no title: it refreshes open screens and shows nothing.
-  const title = isMuted ? undefined : wordNotice(notice, reader.language).title;
+  const title = isMuted(notice)
+    ? undefined
+    : wordNotice(notice, reader.language).title;
   await pTimeout(push.send(reader.id, {id, kind, subjectId, title}), {
     milliseconds: PUSH_PATIENCE,
   }).catch(err => log.warn({err}, 'push failed'));
@@ -56,7 +56,7 @@ export async function pushNotice(ctx, {noticeId}) {
 
 export async function mailNotice(ctx, {noticeId}) {
   const [notice] = await readWithReader(ctx.db, {noticeId});
-  if (!notice) {
+  if (!notice?.reader.wantsEmail || isMuted(notice)) {
     return;
   }
   const {isStale, attachments} = await askFeature(ctx, notice);

@@ -1,13 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {given, prepared} from '../../db/prepared.js';
 import {notices} from '../../db/schema/notices.js';
-import {addJobCall} from '../../jobs/queue.js';
+import {addJobsCall, jobsFor} from '../../jobs/queue.js';
 
-const storeAndQueue = prepared(tx =>
+// Stores a notice and queues its delivery. It takes noticeValues(), and may be
+// a part of another statement.
+export const storeNotice = tx =>
   tx
     .insert(notices)
     .values({
-      id: given('id'),
+      id: given('noticeId'),
       userId: given('userId'),
       actorId: given('actorId'),
       kind: given('kind'),
@@ -15,26 +17,19 @@ const storeAndQueue = prepared(tx =>
       details: given('details'),
       createdAt: given('now'),
     })
-    .returning({job: addJobCall('pushNotice', given('payload'))}),
-);
+    .returning({jobCount: addJobsCall(given('jobs'))});
 
-// Call it inside the transaction of the change that it tells of.
 // `details` feeds the wording in domain/notices and must name nobody.
-export function notify(
-  tx,
+export function noticeValues(
   now,
   {userId, kind, actorId = null, subjectId = null, details = {}},
 ) {
-  const id = randomUUID();
-  const payload = JSON.stringify({noticeId: id});
-  return storeAndQueue(tx, {
-    id,
-    userId,
-    actorId,
-    kind,
-    subjectId,
-    details,
-    now,
-    payload,
-  });
+  const noticeId = randomUUID();
+  const jobs = jobsFor(['pushNotice', 'mailNotice'], {noticeId});
+  return {noticeId, userId, actorId, kind, subjectId, details, now, jobs};
 }
+
+const store = prepared(storeNotice);
+
+// Call it inside the transaction of the change that it tells of.
+export const notify = (tx, now, notice) => store(tx, noticeValues(now, notice));
