@@ -3,7 +3,9 @@ import {holds, needleOf, piecesOfNeedle} from '../../db/keyword-text.js';
 import {given, prepared} from '../../db/prepared.js';
 
 const SAMPLE_SIZE = 150;
-const FEWEST_IF_COMMON = 4;
+
+// In one district the index has few rows to fetch, so it pays for longer.
+const fewestIfCommon = area => (area === 'district' ? 24 : 6);
 
 export function wordValues(words) {
   const needles = words.map(needleOf);
@@ -31,11 +33,15 @@ const findInSample = prepared((db, shape) =>
       ),
     )
     .where(and(...hasEachWord(shape)))
-    .limit(sql.raw(String(FEWEST_IF_COMMON))),
+    .limit(sql.raw(String(shape.enough))),
 );
 
 // Rare words are quickest found by index, and common ones by reading designers
 // in order until there are enough. PostgreSQL cannot tell which is which.
-export const areWordsRare = async (db, {shape: {wordCount}, values}) =>
-  wordCount > 0 &&
-  (await findInSample(db, values, {wordCount})).length < FEWEST_IF_COMMON;
+export async function areWordsRare(db, {shape: {wordCount, area}, values}) {
+  const enough = fewestIfCommon(area);
+  return (
+    wordCount > 0 &&
+    (await findInSample(db, values, {wordCount, enough})).length < enough
+  );
+}
