@@ -101,7 +101,11 @@ export default [
     languageOptions: {globals: globals.node},
   },
   {
-    files: ['dev/browser/**', 'test/{journeys,screenshots,support/browser}/**'],
+    files: [
+      'dev/browser/**',
+      'bench/screens/**',
+      'test/{journeys,screenshots,support/browser}/**',
+    ],
     languageOptions: {globals: globals.browser},
   },
 ];

@@ -1,11 +1,5 @@
-import {execSync} from 'node:child_process';
 import {defineConfig} from '@playwright/test';
-
-const executablePath =
-  process.env.CHROMIUM_PATH ||
-  execSync('command -v chromium || command -v chromium-browser', {
-    encoding: 'utf8',
-  }).trim();
+import {findChromium} from './dev/chromium.js';
 
 const screenshots = (language, width, height) => ({
   name: `screenshots-${language}`,
@@ -22,7 +16,7 @@ export default defineConfig({
   expect: {timeout: 15_000},
   reporter: 'list',
   use: {
-    launchOptions: {executablePath},
+    launchOptions: {executablePath: findChromium()},
     actionTimeout: 15_000,
     viewport: {width: 390, height: 844},
     locale: 'en',

@@ -1,0 +1,7 @@
+import {execSync} from 'node:child_process';
+
+export const findChromium = () =>
+  process.env.CHROMIUM_PATH ||
+  execSync('command -v chromium || command -v chromium-browser', {
+    encoding: 'utf8',
+  }).trim();
