@@ -5,39 +5,34 @@ import {
 } from '@gyeol/domain/free-time';
 import {after, dayOf} from '@gyeol/domain/korean-time';
 import {sql} from 'drizzle-orm';
-import {eachId, given, prepared} from '../../db/prepared.js';
+import {eachId, given, preparedRow} from '../../db/prepared.js';
 import {diaryOf, diaryValues} from '../schedule/diary.js';
 import {shortlist} from './shortlist.js';
 
 // On a day when nobody is free, the scan stops here and hands back a cursor.
 const MOST_CHECKED = 300;
 
-const readDays = prepared(db =>
-  db
-    .select({
-      id: sql`wanted.id`,
-      diary: diaryOf(sql`wanted.id`),
-      minutes: sql`(select (card -> 'offers' -> ${given('priceKind')}::text ->> 'durationMin')::int from listing_cards where id = wanted.id)`,
-    })
-    .from(sql`${eachId(given('designerIds'))} as wanted (id)`),
-);
+const readDays = preparedRow({
+  days: sql`to_json(array(
+    select json_build_object(
+      'diary', ${diaryOf(sql`wanted.id`)},
+      'minutes', (select card #> array['offers', ${given('priceKind')}, 'durationMin'] from listing_cards where id = wanted.id))
+    from ${eachId(given('designerIds'))} with ordinality as wanted (id, place) order by place))`,
+});
 
 // Gives {key, time} for those who are free, with the first time that each is.
 async function keepFree(db, keys, {date, shape}, now) {
   const day = {from: date, to: date};
-  const rows = await readDays(db, {
+  const {days} = await readDays(db, {
     designerIds: keys.map(([, id]) => id),
     priceKind: shape.priceKind,
     ...diaryValues(day),
   });
-  const times = new Map(
-    rows.map(({id, diary, minutes}) => [
-      id,
-      firstFreeTime(diary, {minutes, now, ...day}),
-    ]),
-  );
-  return keys
-    .map(key => ({key, time: times.get(key[1])}))
+  return days
+    .map(({diary, minutes}, index) => ({
+      key: keys[index],
+      time: firstFreeTime(diary, {minutes, now, ...day}),
+    }))
     .filter(({time}) => time);
 }
 
