@@ -1,5 +1,6 @@
 import {MOST_VIDEO_BYTES} from '@gyeol/domain/styles';
 import {eq} from 'drizzle-orm';
+import {pick} from '../../db/columns.js';
 import {inTransaction} from '../../db/connect.js';
 import {pagedList} from '../../db/paged-list.js';
 import {preparedQuery} from '../../db/prepared.js';
@@ -13,7 +14,14 @@ import {markCatalogueChanged, presentStyle} from './catalogue.js';
 import {storeVideo} from './videos.js';
 
 const readPage = pagedList(db => ({
-  query: db.select().from(styles),
+  query: db
+    .select(
+      pick(
+        styles,
+        'id title titleKo category photoIds videoId retiredAt createdAt',
+      ),
+    )
+    .from(styles),
   columns: [styles.createdAt, styles.id],
 }));
 
