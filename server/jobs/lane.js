@@ -10,14 +10,7 @@ const preset = {
     // which ends the process. Batched, it ends only the runner.
     completeJobBatchDelay: 0,
     failJobBatchDelay: 0,
-    // Every new job wakes every lane. One that found nothing of its own rests a
-    // moment, or it would search the others' backlog for each booking.
-    localQueue: {
-      size: 4,
-      ttl: 5000,
-      refetchDelay: {durationMs: 100, maxAbortThreshold: Infinity},
-    },
-    // A job that arrives just as a lane goes to rest waits for the next poll.
+    // No localQueue: one that can't hand its jobs back ends the process too.
     pollInterval: 500,
   },
 };

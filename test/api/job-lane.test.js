@@ -76,3 +76,23 @@ test(
     assert.deepEqual(await mailed, [{task: 'mail'}]);
   },
 );
+
+test('a busy lane takes no job that an outage would stop it handing back', async t => {
+  const events = new EventEmitter();
+  const [started, ended] = [once(events, 'start'), once(events, 'end')];
+  async function hold() {
+    events.emit('start');
+    await ended;
+  }
+  await Promise.all([1, 2, 3].map(() => queueJob(ctx.db, 'hold', {})));
+  const lane = await startLane(
+    {...queueOptions(ctx), crontab: '# none', concurrency: 1, taskList: {hold}},
+    ctx.log,
+  );
+  t.after(() => events.emit('end') && lane.stop());
+  await started;
+  const {rowCount} = await ctx.db.execute(
+    "select from graphile_worker.jobs where task_identifier = 'hold' and locked_at is not null",
+  );
+  assert.equal(rowCount, 1);
+});
