@@ -7,21 +7,25 @@ function holdAnswers(apiUrl) {
   const held = [];
   const idle = () =>
     new Promise(resolve => window.requestIdleCallback(resolve));
+  // Read on arrival, so that the app's time limit cannot end an answer that is held.
+  async function readWhole(response) {
+    const text = await response.text();
+    response.text = async () => text;
+    response.clone = () => response;
+    return response;
+  }
   window.fetch = (request, ...rest) => {
     const answer = realFetch(request, ...rest);
     return request.url?.startsWith(apiUrl)
-      ? new Promise(resolve => held.push({answer, resolve}))
+      ? new Promise(resolve =>
+          held.push({answer: answer.then(readWhole), resolve}),
+        )
       : answer;
   };
   window.answerRound = async () => {
     await idle().then(idle);
     const round = held.splice(0);
-    for (const {answer} of round) {
-      const response = await answer;
-      const text = await response.clone().text();
-      response.text = async () => text;
-      response.clone = () => response;
-    }
+    await Promise.all(round.map(({answer}) => answer));
     round.forEach(({answer, resolve}) => resolve(answer));
     await idle().then(idle);
   };
