@@ -1,8 +1,8 @@
 // The production entry: the server with its real providers handed in.
 import {once} from 'node:events';
-import {createServer} from 'node:http';
 import closeWithGrace from 'close-with-grace';
 import {composeServer} from './compose.js';
+import {createHttpServer} from './http/server.js';
 import {createImageEditPreview} from './providers/image-edit-preview.js';
 import {createOidcIdentity} from './providers/oidc-identity.js';
 import {createSmtpMailer} from './providers/smtp-mailer.js';
@@ -35,7 +35,7 @@ await runEntry(async resources => {
     createPush: createSocketPush,
   });
 
-  const http = createServer({keepAliveTimeout: KEEP_ALIVE}, server.app);
+  const http = createHttpServer(server.app, {keepAliveTimeout: KEEP_ALIVE});
   server.ctx.io.attach(http);
   await once(http.listen(settings.port, settings.host), 'listening').catch(
     error => {
