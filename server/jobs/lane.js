@@ -1,4 +1,4 @@
-import {once} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {run} from 'graphile-worker';
 
@@ -20,9 +20,22 @@ const preset = {
 const givingUp = runner =>
   Promise.race([runner.promise, once(runner.events, 'pool:gracefulShutdown')]);
 
+// Any new job wakes every runner that listens, to search the whole queue for one
+// of its own. The event comes just before the runner's LISTEN.
+const undoingListen = log =>
+  new EventEmitter().on('pool:listen:success', ({client}) =>
+    queueMicrotask(() =>
+      client
+        .query('unlisten "jobs:insert"')
+        .catch(err => log.warn({err}, 'database connection lost')),
+    ),
+  );
+
 // Keeps a job runner going until stop(), through any outage of the database.
-export async function startLane(options, log) {
-  const startRunner = () => run({...options, preset});
+// One that `onlyPolls` finds a new job within the poll interval.
+export async function startLane({onlyPolls, ...options}, log) {
+  const startRunner = () =>
+    run({...options, preset, ...(onlyPolls && {events: undoingListen(log)})});
   const noteFailure = err => log.warn({err}, 'job runner stopped');
   let stop;
   let isStopping = false;

@@ -17,8 +17,11 @@ export const addJobsCall = jobs => sql`(
   select count(*) from graphile_worker.add_jobs(array(
     select json_populate_recordset(null::graphile_worker.job_spec, ${jobs}::json))))`;
 
+// List the quickest task first: its lane then need not search past the others' backlog.
 export const jobsFor = (tasks, payload) =>
-  JSON.stringify(tasks.map(identifier => ({identifier, payload})));
+  JSON.stringify(
+    tasks.map((identifier, priority) => ({identifier, payload, priority})),
+  );
 
 const addJobs = preparedRow({count: addJobsCall(given('jobs'))});
 

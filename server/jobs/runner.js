@@ -49,8 +49,8 @@ export function createJobs(ctx, {tasks, slowTasks, longTasks, sweeps}) {
             taskList: bind({...tasks, sweep}),
             crontab: '* * * * * sweep',
           },
-          {taskList: bind(slowTasks)},
-          {taskList: bind(longTasks)},
+          {taskList: bind(slowTasks), onlyPolls: true},
+          {taskList: bind(longTasks), onlyPolls: true},
         ].map(lane => startLane({...options, ...lane}, ctx.log)),
       );
     },

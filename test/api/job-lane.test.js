@@ -96,3 +96,27 @@ test('a busy lane takes no job that an outage would stop it handing back', async
   );
   assert.equal(rowCount, 1);
 });
+
+test('a lane that only polls is not told of new jobs, and still runs its own', async t => {
+  const events = new EventEmitter();
+  const echo = async payload => events.emit('echo', payload);
+  const lane = await startLane(
+    {
+      ...queueOptions(ctx),
+      crontab: '# none',
+      taskList: {echo},
+      onlyPolls: true,
+    },
+    ctx.log,
+  );
+  t.after(() => lane.stop());
+  await eventually('the lane has stopped listening', async () => {
+    const {rowCount} = await ctx.db.execute(
+      `select from pg_stat_activity where datname = current_database() and query = 'unlisten "jobs:insert"'`,
+    );
+    return rowCount === 1;
+  });
+  const echoed = once(events, 'echo');
+  await queueJob(ctx.db, 'echo', {word: 'polled'});
+  assert.deepEqual(await echoed, [{word: 'polled'}]);
+});
