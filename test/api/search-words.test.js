@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {readCriteria} from '../../server/features/matching/criteria.js';
+import {areWordsRare} from '../../server/features/matching/words.js';
 import {worldForFile} from '../support/world-for-file.js';
+import {startWorld} from '../support/world.js';
 
 const world = await worldForFile();
 
@@ -20,9 +23,10 @@ const FINDING = [
 ];
 const MISSING = ['숲푸', 'inami', 'minim', '숲 펌'];
 
-async function assertFound(count) {
+async function assertFound({ctx, stranger}, count, {isRare}) {
+  assert.equal(await areWordsRare(ctx.db, readCriteria({q: '푸른숲'})), isRare);
   for (const q of [...FINDING, ...MISSING]) {
-    const {total} = await world.stranger.get(
+    const {total} = await stranger.get(
       `/designers?${new URLSearchParams({q})}`,
     );
     assert.equal(total, FINDING.includes(q) ? count : 0, q);
@@ -32,13 +36,15 @@ async function assertFound(count) {
 const openSalon = () => world.make.designer({profile: {salonName: SALON}});
 
 // Rare words go through the keyword index, and common ones do not.
-test('a word finds the same salons whether few or many have it', async () => {
+test('a word finds the same salons whether few or many have it', async t => {
   await world.make.designer();
   await openSalon();
-  await assertFound(1);
+  await assertFound(world, 1, {isRare: true});
 
   await Promise.all(Array.from({length: 5}, openSalon));
-  await assertFound(6);
+  const withNewSample = await startWorld({databaseUrl: world.databaseUrl});
+  t.after(withNewSample.close);
+  await assertFound(withNewSample, 6, {isRare: false});
 });
 
 test('a rare word is found in its ward, city and province, and in no other', async () => {

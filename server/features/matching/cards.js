@@ -22,10 +22,12 @@ const matchingFirst = shape =>
   );
 
 const worksOnCard = shape => sql`to_json(array(
-  select array[id::text, title, photo_id::text] from (
-    select id, title, photo_id
-    from unnest(work_ids, work_titles, work_photo_ids, work_types, work_keywords)
-      with ordinality as work (id, title, photo_id, type, keywords, position)
+  select array[work_ids[position]::text, work_titles[position], work_photo_ids[position]::text] from (
+    select position from (
+      select generate_subscripts(work_ids, 1) as position
+        ${sql`, unnest(work_types) as type`.if(shape.hasType)}
+        ${sql`, unnest(work_keywords) as keywords`.if(shape.wordCount > 0)}
+    ) as work
     order by ${matchingFirst(shape)} limit ${sql.raw(String(WORKS_ON_A_CARD))}
   ) as chosen))`;
 
@@ -84,7 +86,7 @@ export async function readCards(
   const days = date ? {from: date, to: date} : nearDays(now);
   const rows = await read(
     db,
-    {...values, designerIds, ...diaryValues(days)},
+    {designerIds, type, needles: values.needles, ...diaryValues(days)},
     {
       wordCount: shape.wordCount,
       hasType: Boolean(type),
@@ -101,7 +103,7 @@ export async function readCards(
   const times = date
     ? wanted.map(
         ({id, diary, minutes}) =>
-          freeTimes?.get(id) ?? firstFreeTime(diary, {...days, minutes, now}),
+          freeTimes?.get(id) ?? firstFreeTime(diary, {minutes, now, ...days}),
       )
     : await findNextFreeTimes(db, wanted, now);
   return rows.map((row, index) =>

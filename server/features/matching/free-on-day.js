@@ -11,6 +11,7 @@ import {shortlist} from './shortlist.js';
 
 // On a day when nobody is free, the scan stops here and hands back a cursor.
 const MOST_CHECKED = 300;
+const SPARE = 8;
 
 const readDays = preparedRow({
   days: sql`to_json(array(
@@ -36,7 +37,11 @@ async function keepFree(db, keys, {date, shape}, now) {
     .filter(({time}) => time);
 }
 
-// Walks the shortlist in growing batches, until more than a page is free that
+// Enough to find those still missing at the rate seen so far, and some to spare.
+const batchSize = (missing, found, checked) =>
+  Math.ceil(((missing + SPARE) * (checked + 1)) / (found + 1));
+
+// Walks the shortlist in batches, until more than a page is free that
 // day. `resumeAt` is where it stopped, or null if it reached the end.
 export async function scanForDay({db, clock}, criteria, {cursor, limit}) {
   const now = clock.now();
@@ -50,7 +55,10 @@ export async function scanForDay({db, clock}, criteria, {cursor, limit}) {
   let resumeAt = cursor;
   let checked = 0;
   do {
-    const size = Math.min(2 * limit + 3 * checked, MOST_CHECKED - checked);
+    const size = Math.min(
+      batchSize(limit + 1 - free.length, free.length, checked),
+      MOST_CHECKED - checked,
+    );
     const {keys} = await shortlist(db, criteria, {
       cursor: resumeAt,
       size: size + 1,

@@ -69,14 +69,21 @@ function inOrder(shape) {
     : sql`${rows} order by key, id limit ${given('most')}`;
 }
 
+const firstOf = column =>
+  sql`to_json((array_agg(${column}))[:${given('size')}])`;
+
 // How many designers a filter keeps varies a thousandfold, so no one plan fits.
 const read = prepared(
   (db, shape) =>
     db
-      .select({key: sql`key`, id: sql`id`, count: sql`count(*) over ()::int`})
-      .from(sql`(${inOrder(shape)}) as shortlist`)
-      .orderBy(sql`key, id`)
-      .limit(given('size')),
+      .select({
+        keys: firstOf(sql`key`),
+        ids: firstOf(sql`id`),
+        count: sql`count(*)::int`,
+      })
+      .from(
+        sql`(select * from (${inOrder(shape)}) as found order by key, id) as shortlist`,
+      ),
   {replan: true},
 );
 
@@ -85,16 +92,11 @@ const read = prepared(
 export async function shortlist(db, criteria, {cursor, size, countTo = 0}) {
   const [afterKey, afterId] = cursor ?? [];
   const isRare = await areWordsRare(db, criteria);
-  const rows = await read(
+  const most = Math.max(size, countTo);
+  const [{keys, ids, count}] = await read(
     db,
-    {
-      ...criteria.values,
-      afterKey,
-      afterId,
-      size,
-      most: Math.max(size, countTo),
-    },
-    {...criteria.shape, isRare, hasCursor: Boolean(cursor)},
+    {afterKey, afterId, size, most, ...criteria.values},
+    {isRare, hasCursor: Boolean(cursor), ...criteria.shape},
   );
-  return {keys: rows.map(({key, id}) => [key, id]), count: rows[0]?.count ?? 0};
+  return {keys: (keys ?? []).map((key, index) => [key, ids[index]]), count};
 }

@@ -1,6 +1,9 @@
-import {and, sql} from 'drizzle-orm';
+import {MINUTE} from '@gyeol/domain/korean-time';
+import {sql} from 'drizzle-orm';
+import {LRUCache} from 'lru-cache';
 import {holds, needleOf, piecesOfNeedle} from '../../db/keyword-text.js';
-import {given, prepared} from '../../db/prepared.js';
+import {given} from '../../db/prepared.js';
+import {listings} from '../../db/schema/listings.js';
 
 const SAMPLE_SIZE = 150;
 
@@ -9,39 +12,40 @@ const fewestIfCommon = area => (area === 'district' ? 24 : 6);
 
 export function wordValues(words) {
   const needles = words.map(needleOf);
-  return {
-    ...Object.fromEntries(
-      needles.map((needle, index) => [`word${index}`, needle]),
-    ),
-    pieces: needles.flatMap(piecesOfNeedle),
-  };
+  return {needles, pieces: needles.flatMap(piecesOfNeedle)};
 }
 
 // For each word of the search, whether a row's keywords have it.
 export const hasEachWord = ({wordCount}) =>
   Array.from({length: wordCount}, (_, index) =>
-    holds(sql`keywords`, given(`word${index}`)),
+    holds(
+      sql`keywords`,
+      sql`(${given('needles')}::text[])[${sql.raw(String(index + 1))}]`,
+    ),
   );
 
-// Ids are random, so the first few are a fair sample.
-const findInSample = prepared((db, shape) =>
-  db
-    .select({found: sql`1`})
-    .from(
-      sql.raw(
-        `(select keywords from listings order by id limit ${SAMPLE_SIZE}) as sample`,
-      ),
-    )
-    .where(and(...hasEachWord(shape)))
-    .limit(sql.raw(String(shape.enough))),
-);
+// Ids are random, so the first few are a fair sample. An old one can make a
+// search slower, and never wrong.
+const samples = new LRUCache({
+  ttl: MINUTE,
+  ttlAutopurge: true,
+  ignoreFetchAbort: true,
+  fetchMethod: db =>
+    db
+      .select({keywords: listings.keywords})
+      .from(listings)
+      .orderBy(listings.id)
+      .limit(SAMPLE_SIZE),
+});
 
 // Rare words are quickest found by index, and common ones by reading designers
 // in order until there are enough. PostgreSQL cannot tell which is which.
-export async function areWordsRare(db, {shape: {wordCount, area}, values}) {
-  const enough = fewestIfCommon(area);
-  return (
-    wordCount > 0 &&
-    (await findInSample(db, values, {wordCount, enough})).length < enough
+export async function areWordsRare(db, {shape, values: {needles}}) {
+  if (needles.length === 0) {
+    return false;
+  }
+  const found = (await samples.fetch(db)).filter(({keywords}) =>
+    needles.every(needle => keywords.includes(needle)),
   );
+  return found.length < fewestIfCommon(shape.area);
 }

@@ -72,7 +72,7 @@ export const nearDays = now => ({from: dayOf(now), to: addDays(dayOf(now), 3)});
 export async function findNextFreeTimes(db, wanted, now) {
   const near = nearDays(now);
   const times = wanted.map(({diary, minutes}) =>
-    firstFreeTime(diary, {...near, minutes, now}),
+    firstFreeTime(diary, {minutes, now, ...near}),
   );
   const fullIds = wanted.filter((_, index) => !times[index]).map(({id}) => id);
   if (fullIds.length === 0) {
@@ -82,6 +82,6 @@ export async function findNextFreeTimes(db, wanted, now) {
   const diaries = await readDiaries(db, fullIds, far);
   return wanted.map(
     ({id, minutes}, index) =>
-      times[index] ?? firstFreeTime(diaries.get(id), {...far, minutes, now}),
+      times[index] ?? firstFreeTime(diaries.get(id), {minutes, now, ...far}),
   );
 }
