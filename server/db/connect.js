@@ -19,6 +19,8 @@ export function connectDatabase(connectionString, log, {poolSize = 16} = {}) {
     connectionString,
     max: poolSize,
     connectionTimeoutMillis: 10_000,
+    // Queries started together in a transaction share a trip, and still run in order.
+    pipeline: true,
     // Listening connections are silent for long, and firewalls drop such ones.
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
@@ -47,16 +49,30 @@ export function isDatabaseUnreachable(error) {
 
 const wrappedClients = new WeakMap();
 
-// Unlike db.transaction, this hands out one lasting handle for each connection,
-// so that prepared queries are built once inside transactions too.
+function handleOf(client) {
+  if (!wrappedClients.has(client)) {
+    wrappedClients.set(client, wrap(client));
+  }
+  return wrappedClients.get(client);
+}
+
+const command = (client, word) =>
+  client.query(word).catch(cause => {
+    throw new DrizzleQueryError(word, [], cause);
+  });
+
+// Unlike db.transaction, this hands out one lasting handle for each connection, so
+// that prepared queries are built once, and sends "begin" with the first query.
 export async function inTransaction(db, work) {
   const client = await db.$client.connect();
+  const run = async () => work(handleOf(client));
   try {
-    if (!wrappedClients.has(client)) {
-      wrappedClients.set(client, wrap(client));
-    }
-    const tx = wrappedClients.get(client);
-    return await tx.transaction(() => work(tx));
+    const [, result] = await Promise.all([command(client, 'begin'), run()]);
+    await command(client, 'commit');
+    return result;
+  } catch (error) {
+    await command(client, 'rollback');
+    throw error;
   } finally {
     client.release();
   }

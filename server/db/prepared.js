@@ -6,6 +6,9 @@ export const given = sql.placeholder;
 // would plan the query afresh for each short one.
 export const eachId = ids => sql`unnest((select ${ids}::uuid[]))`;
 
+// What a select that needs no table is from.
+export const ONE_ROW = sql`(select) as one_row`;
+
 let statementCount = 0;
 
 // Builds a query once for each shape (the filters and order that it uses).
@@ -38,8 +41,6 @@ export function preparedQuery(build) {
 
 // Asks several questions, each a subquery, in one trip to the database.
 export function preparedRow(questions) {
-  const read = prepared(db =>
-    db.select(questions).from(sql`(select) as one_row`),
-  );
+  const read = prepared(db => db.select(questions).from(ONE_ROW));
   return async (db, values) => (await read(db, values))[0];
 }

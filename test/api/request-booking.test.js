@@ -1,5 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {eq} from 'drizzle-orm';
+import {notices} from '../../server/db/schema/notices.js';
+import {availabilitySlots} from '../../server/db/schema/schedule.js';
+import {claimRun} from '../../server/features/schedule/slots.js';
 import {assertInvalid, assertRefused} from '../support/client.js';
 import {COLOUR, CUT, PERM} from '../support/factories.js';
 import {worldForFile} from '../support/world-for-file.js';
@@ -29,6 +33,7 @@ test('a customer finds a designer, books, and hears that it is confirmed', async
     startsAt: nextFreeAt,
   });
   assert.equal(request.status, 'pending');
+  assert.deepEqual(request, await customer.get(`/bookings/${request.id}`));
 
   await designer.post(`/bookings/${request.id}/confirm`);
   await world.settle();
@@ -46,6 +51,31 @@ test('a time that overlaps another visit is taken', async () => {
     make.request(await make.customer(), designer, {startsAt: at(2, '15:30')}),
     409,
     'slot_taken',
+  );
+});
+
+test('one claimed slot refuses the whole run, and nothing of the request stays', async () => {
+  const designer = await make.designer({menu: [PERM]});
+  const customer = await make.customer();
+  const {db} = world.ctx;
+  await claimRun(db, {
+    designerId: designer.id,
+    startsAt: at(2, '15:00'),
+    endsAt: at(2, '15:30'),
+  });
+  await assertRefused(
+    make.request(customer, designer, {startsAt: at(2, '14:00')}),
+    409,
+    'slot_taken',
+  );
+  assert.deepEqual((await customer.get('/bookings')).items, []);
+  assert.equal(await db.$count(notices, eq(notices.actorId, customer.id)), 0);
+  assert.equal(
+    await db.$count(
+      availabilitySlots,
+      eq(availabilitySlots.designerId, designer.id),
+    ),
+    1,
   );
 });
 

@@ -66,6 +66,7 @@ export const bookings = pgTable(
     index('bookings_to_answer')
       .on(table.designerId, table.respondBy, table.id)
       .where(isPendingBooking),
+    index('bookings_awaited').on(table.customerId).where(isPendingBooking),
     index('bookings_to_lapse').on(table.respondBy).where(isPendingBooking),
     index('bookings_to_remind')
       .on(table.remindAt)

@@ -6,13 +6,13 @@ import {lockActiveAccount} from '../accounts/account.js';
 import {isFindable} from '../designers/profile-access.js';
 import {readDiaries} from '../schedule/diary.js';
 import {presentFreeTimes} from '../schedule/free-times.js';
-import {freeRun} from '../schedule/slots.js';
+import {claimRun, freeRun} from '../schedule/slots.js';
 import {
   checkMayRequest,
   diaryWithout,
-  holdTime,
+  planVisit,
   readFacts,
-} from './hold-time.js';
+} from './plan-visit.js';
 import {findBooking, readOwnBooking, sideOf} from './read-bookings.js';
 import {checkStep, lockBooking, takeStep} from './take-step.js';
 
@@ -55,16 +55,15 @@ export async function moveBooking({db, clock}, customer, bookingId, startsAt) {
       ...facts,
       pendingCount: facts.pendingCount - Number(booking.status === 'pending'),
     });
-    // Freed first, or a move by half an hour would collide with itself.
-    await freeRun(tx, booking);
-    const visit = {designerId, startsAt, minutes: minutesOf(booking.services)};
-    const newTime = await holdTime(
-      tx,
+    const times = planVisit(
       now,
       {...facts, diary: diaryWithout(facts.diary, booking)},
-      visit,
+      {startsAt, minutes: minutesOf(booking.services)},
     );
-    await takeStep(tx, now, booking, {...step, newTime});
+    // Freed first, or a move by half an hour would collide with itself.
+    await freeRun(tx, booking);
+    const slotId = await claimRun(tx, {designerId, ...times});
+    await takeStep(tx, now, booking, {...step, newTime: {slotId, ...times}});
   });
   return findBooking(db, bookingId);
 }

@@ -7,31 +7,47 @@ import {explainViolations} from '../../db/violations.js';
 import {Problem, conflict} from '../../http/problems.js';
 import {noticeValues, storeNotice} from '../notices/notify.js';
 import {pickServices} from '../schedule/free-times.js';
+import {checkWholeRun, claimingRun, firstSlotOfRun} from '../schedule/slots.js';
 import {noticeOf} from './booking-notices.js';
+import {lockBothSides} from './lock-both-sides.js';
 import {
   OVERLAP_REFUSALS,
   checkMayRequest,
-  holdTime,
+  planVisit,
   readFacts,
-} from './hold-time.js';
-import {lockBothSides} from './lock-both-sides.js';
+} from './plan-visit.js';
 import {BOOKING_FIELDS, findBooking, presentBooking} from './read-bookings.js';
 
-const insertWithNotice = prepared((tx, names) =>
+// Gives back only the fields that the caller does not have.
+const insertWithSlotsAndNotice = prepared((tx, names) =>
   tx
-    .with(tx.$with('notice').as(storeNotice(tx)))
+    .with(claimingRun(tx), tx.$with('notice').as(storeNotice(tx)))
     .insert(bookings)
-    .values(Object.fromEntries(names.map(name => [name, given(name)])))
-    .returning(BOOKING_FIELDS),
+    .values({
+      ...Object.fromEntries(names.map(name => [name, given(name)])),
+      slotId: firstSlotOfRun,
+      idempotencyKey: given('idempotencyKey'),
+      requestHash: given('requestHash'),
+    })
+    .returning(
+      Object.fromEntries(
+        Object.entries(BOOKING_FIELDS).filter(
+          ([name]) => !names.includes(name),
+        ),
+      ),
+    ),
 );
 
 // Gives the booking. `settleTerms(services)` lets the caller add a look or
 // an agreed price; it is not asked again when the request is a retry.
 export async function requestBooking(tx, now, request, settleTerms) {
-  const {serviceIds, expectedTotal, ...asked} = request;
+  const {serviceIds, expectedTotal, idempotencyKey, ...asked} = request;
   const {customerId, designerId, startsAt} = request;
-  const {salonName} = await lockBothSides(tx, customerId, designerId);
-  const facts = await readFacts(tx, request);
+  // PostgreSQL runs them in this order, so the facts are read under the locks.
+  const [{salonName}, facts] = await Promise.all([
+    lockBothSides(tx, customerId, designerId),
+    readFacts(tx, request),
+  ]);
 
   const requestHash = hash(
     'sha256',
@@ -59,13 +75,8 @@ export async function requestBooking(tx, now, request, settleTerms) {
     throw conflict('price_changed', {total, services});
   }
 
-  const booking = {
-    ...asked,
-    ...(await holdTime(tx, now, facts, {
-      designerId,
-      startsAt,
-      minutes: minutesOf(services),
-    })),
+  const times = planVisit(now, facts, {startsAt, minutes: minutesOf(services)});
+  const booking = Object.assign(asked, times, {
     id: randomUUID(),
     recordsShared: asked.profileShared && asked.recordsShared,
     serviceId: serviceIds[0],
@@ -73,23 +84,26 @@ export async function requestBooking(tx, now, request, settleTerms) {
     total,
     salonName,
     lookTitle,
-    requestHash,
     status: 'pending',
     steps: [{action: 'request', by: 'customer', at: now, startsAt}],
     createdAt: now,
-  };
+  });
   const notice = noticeOf({
     side: 'designer',
     kind: 'booking_requested',
     booking,
   });
   const [saved] = await explainViolations(
-    insertWithNotice(
+    insertWithSlotsAndNotice(
       tx,
-      Object.assign(noticeValues(now, notice), booking),
+      Object.assign(noticeValues(now, notice), booking, {
+        idempotencyKey,
+        requestHash,
+      }),
       Object.keys(booking),
     ),
     OVERLAP_REFUSALS,
   );
-  return presentBooking(saved);
+  checkWholeRun(saved);
+  return presentBooking(Object.assign(booking, saved));
 }

@@ -8,7 +8,7 @@ import {conflict, forbidden, found} from '../../http/problems.js';
 import {lockDesigner} from '../designers/lock-designer.js';
 import {freeRun} from '../schedule/slots.js';
 import {OTHER_SIDE, tell} from './booking-notices.js';
-import {OVERLAP_REFUSALS} from './hold-time.js';
+import {OVERLAP_REFUSALS} from './plan-visit.js';
 
 // Completing has no notice here: the hair record brings its own.
 const NOTICE_OF = {

@@ -1,7 +1,7 @@
 // Callers hold the designer's lock.
-import {SLOT_MINUTES, endOfVisit, slotAt} from '@gyeol/domain/free-time';
+import {SLOT_MINUTES, endOfVisit} from '@gyeol/domain/free-time';
 import {and, eq, gte, inArray, lt, not, sql} from 'drizzle-orm';
-import {given, prepared} from '../../db/prepared.js';
+import {ONE_ROW, given, prepared} from '../../db/prepared.js';
 import {availabilitySlots as slots} from '../../db/schema/schedule.js';
 import {conflict} from '../../http/problems.js';
 
@@ -22,14 +22,31 @@ const insertRun = (tx, isBooked) =>
 
 const makeMissing = prepared(tx => insertRun(tx, false).onConflictDoNothing());
 
-const claimFree = prepared(tx =>
-  insertRun(tx, true)
-    .onConflictDoUpdate({
-      target: [slots.designerId, slots.startsAt],
-      set: {isBooked: true},
-      setWhere: not(slots.isBooked),
-    })
-    .returning({id: slots.id, startsAt: slots.startsAt}),
+// A WITH clause that claims the free slots of {designerId, startsAt, endsAt}.
+export const claimingRun = tx =>
+  tx.$with('claimed').as(
+    insertRun(tx, true)
+      .onConflictDoUpdate({
+        target: [slots.designerId, slots.startsAt],
+        set: {isBooked: true},
+        setWhere: not(slots.isBooked),
+      })
+      .returning({id: slots.id, startsAt: slots.startsAt}),
+  );
+
+// The id of the run's first slot, or null unless claimingRun got every one.
+export const firstSlotOfRun = sql`(
+  select id from claimed where starts_at = ${given('startsAt')}
+    and starts_at + (select count(*) from claimed) * ${slotLength} = ${given('endsAt')})`;
+
+export function checkWholeRun({slotId}) {
+  if (!slotId) {
+    throw conflict('slot_taken');
+  }
+}
+
+const claim = prepared(tx =>
+  tx.with(claimingRun(tx)).select({slotId: firstSlotOfRun}).from(ONE_ROW),
 );
 
 const release = prepared(tx =>
@@ -38,12 +55,9 @@ const release = prepared(tx =>
 
 // Claims the whole run or throws, and gives its first slot's id.
 export async function claimRun(tx, run) {
-  const claimed = await claimFree(tx, run);
-  if (claimed.length !== slotAt(run.endsAt) - slotAt(run.startsAt)) {
-    throw conflict('slot_taken');
-  }
-  return claimed.find(({startsAt}) => slotAt(startsAt) === slotAt(run.startsAt))
-    .id;
+  const [claimed] = await claim(tx, run);
+  checkWholeRun(claimed);
+  return claimed.slotId;
 }
 
 // Makes the slots that begin at these times exist, without claiming them.

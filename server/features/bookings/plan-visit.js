@@ -11,7 +11,6 @@ import {conflict, forbidden, notFound} from '../../http/problems.js';
 import {isBlockedBetween} from '../accounts/blocks.js';
 import {diaryValues} from '../schedule/diary.js';
 import {OFFER_QUESTIONS} from '../schedule/free-times.js';
-import {claimRun} from '../schedule/slots.js';
 
 export const OVERLAP_REFUSALS = {
   bookings_designer_overlap: () => conflict('slot_taken'),
@@ -66,12 +65,8 @@ export function diaryWithout({week, busy}, {startsAt, endsAt}) {
   return {week, busy: busy.filter((_, index) => index !== own)};
 }
 
-export async function holdTime(
-  tx,
-  now,
-  {diary, otherVisits},
-  {designerId, startsAt, minutes},
-) {
+// Gives the booking's times, if both sides are free. The caller claims the slots.
+export function planVisit(now, {diary, otherVisits}, {startsAt, minutes}) {
   if (!canStartAt({...diary, busy: []}, startsAt, minutes, now)) {
     throw conflict('time_not_offered', {
       errors: [{field: 'startsAt', code: 'invalid'}],
@@ -85,6 +80,5 @@ export async function holdTime(
   if (otherVisits.some(visit => overlap(visit, {startsAt, endsAt}))) {
     throw conflict('visits_overlap');
   }
-  const slotId = await claimRun(tx, {designerId, startsAt, endsAt});
-  return {slotId, startsAt, endsAt, respondBy: deadlineFor(startsAt, now)};
+  return {startsAt, endsAt, respondBy: deadlineFor(startsAt, now)};
 }

@@ -1,0 +1,1 @@
+CREATE INDEX "bookings_awaited" ON "bookings" USING btree ("customer_id") WHERE status = 'pending';
