@@ -19,7 +19,8 @@ export function composeServer({createPush, ...handed}) {
     spend: createRateLimits(handed),
     authenticate: token => findSessionUser(handed, token),
   };
-  ctx.io = createSockets(ctx, merged('rooms'));
+  const sockets = createSockets(ctx, merged('rooms'));
+  ctx.io = sockets.io;
   ctx.push = createPush(ctx);
 
   const jobs = createJobs(ctx, {
@@ -37,7 +38,7 @@ export function composeServer({createPush, ...handed}) {
     // Closing Socket.IO also closes the HTTP server that it was attached to.
     async close() {
       await jobs.stop();
-      await ctx.io.close();
+      await sockets.close();
       await ctx.db.$client.end();
     },
   };

@@ -1,20 +1,11 @@
 import {createAdapter} from '@socket.io/postgres-adapter';
 import {Server} from 'socket.io';
+import {relayPool} from './db/relay-pool.js';
 import {checkAccess} from './http/access.js';
 import {id, readInput} from './http/inputs.js';
 import {Problem, notFound} from './http/problems.js';
 
 export const sessionRoom = sessionId => `session:${sessionId}`;
-
-// The adapter replaces a cut connection without giving it back, so each outage
-// would shrink the pool for good.
-const relayPool = pool => ({
-  query: (...query) => pool.query(...query),
-  async connect() {
-    const client = await pool.connect();
-    return client.once('end', () => client.release(true));
-  },
-});
 
 // `rooms` maps a room's prefix to a function that throws unless the user may join.
 export function createSockets(ctx, rooms) {
@@ -23,8 +14,9 @@ export function createSockets(ctx, rooms) {
     transports: ['websocket'],
     maxHttpBufferSize: 4096,
   });
+  const relay = relayPool(ctx.db.$client);
   io.adapter(
-    createAdapter(relayPool(ctx.db.$client), {
+    createAdapter(relay, {
       errorHandler: err => ctx.log.warn({err}, 'socket relay failed'),
     }),
   );
@@ -73,5 +65,5 @@ export function createSockets(ctx, rooms) {
       }
     });
   });
-  return io;
+  return {io, close: () => relay.settle().then(() => io.close())};
 }
