@@ -5,8 +5,11 @@ import {expect, test} from '../support/browser/fixtures.js';
 function holdAnswers(apiUrl) {
   const realFetch = window.fetch;
   const held = [];
+  // Chromium may start no idle period while a page has nothing to draw.
   const idle = () =>
-    new Promise(resolve => window.requestIdleCallback(resolve));
+    new Promise(resolve =>
+      window.requestIdleCallback(resolve, {timeout: 1500}),
+    );
   // Read on arrival, so that the app's time limit cannot end an answer that is held.
   async function readWhole(response) {
     const text = await response.text();
