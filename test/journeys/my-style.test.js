@@ -47,7 +47,7 @@ test('acceptance 11: a style saved offline shows as pending, and syncs once back
   await tap('See trending styles');
   await sees('Bob');
 
-  await page.context().setOffline(true);
+  await phone.setOffline(true);
   await sees('You’re offline');
   await tap('Save Crop to lookbook');
   await tap('Bob');
@@ -59,7 +59,7 @@ test('acceptance 11: a style saved offline shows as pending, and syncs once back
   expect(await listed(customer, '/lookbook')).toEqual([]);
 
   await moderator.put(`/styles/${retired.id}/retired`, {isRetired: true});
-  await page.context().setOffline(false);
+  await phone.setOffline(false);
   await phone.doesNotSee(/Pending|You’re offline/);
   await expect(page.getByRole('article')).toHaveText([/Bob/]);
   expect(await listed(customer, '/lookbook', 'title')).toEqual(['Bob']);

@@ -77,10 +77,10 @@ test('a due visit, and looks that are pending, refused or gone', async ({
   } = await customer.get('/styles');
   await customer.put(`/lookbook/${randomUUID()}`, {styleId: gone.id});
   const phone = await openPhone(customer);
-  const {page, t, tap} = phone;
+  const {t, tap} = phone;
   await phone.sees('Bora');
   await capture(phone, 'home-due');
-  await page.context().setOffline(true);
+  await phone.setOffline(true);
   for (const style of [refused, pending]) {
     await tap(t('myStyle.saveNamed', {title: titleOf(style, locale)}));
   }
@@ -89,7 +89,7 @@ test('a due visit, and looks that are pending, refused or gone', async ({
   for (const {id} of [gone, refused]) {
     await moderator.put(`/styles/${id}/retired`, {isRetired: true});
   }
-  await page.context().setOffline(false);
+  await phone.setOffline(false);
   await phone.sees(t('myStyle.unavailable'));
   await capture(phone, 'lookbook-refused');
 });

@@ -13,6 +13,12 @@ export {expect};
 // Later than anything that seeding wrote.
 const AFTER_SEEDING = 2 * 60_000;
 
+// Runs in the page. React would call these for every element that it draws.
+function hideDevToolsHooks() {
+  delete console.createTask;
+  delete console.timeStamp;
+}
+
 export const test = base.extend({
   // test.use({hasSampleData: false}) starts from an empty database.
   hasSampleData: [true, {option: true}],
@@ -60,6 +66,7 @@ export const test = base.extend({
         storageState: {cookies: [], origins},
         ...contextOptions,
       });
+      await context.addInitScript(hideDevToolsHooks);
       const page = await context.newPage();
       const deviceCalls = [];
       page.on(

@@ -41,6 +41,18 @@ export function phoneOn(page, language) {
     t,
     go: path => page.goto(new URL(path, page.url()).href),
 
+    // NetInfo waits for an event that the headless shell does not send by itself.
+    async setOffline(isOffline) {
+      await page.context().setOffline(isOffline);
+      await page.waitForFunction(
+        wanted => navigator.onLine !== wanted,
+        isOffline,
+      );
+      await page.evaluate(() =>
+        navigator.connection.dispatchEvent(new Event('change')),
+      );
+    },
+
     // `source` is a picture of the stand-in gallery, or {file} for one from disk.
     async addPhoto(label, source = 'Wave') {
       await hands.tap(t('photos.addTo', {label}));
